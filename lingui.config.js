@@ -1,0 +1,15 @@
+const { formatter } = require('@lingui/format-po')
+
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en'],
+  catalogs: [
+    {
+      path: '<rootDir>/mobile-app/src/locales/{locale}/messages',
+      include: ['<rootDir>/mobile-app/src'],
+      exclude: ['**/*.spec.*', '**/*.d.ts', '**/*.generated.*']
+    }
+  ],
+  compileNamespace: 'ts',
+  format: formatter({ origins: false })
+}

@@ -1,0 +1,18 @@
+const path = require('node:path')
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config')
+
+// metro-core calls Promise.withResolvers, which Node.js 20 does not implement.
+Promise.withResolvers ??= function withResolvers() {
+  const resolvers = {}
+  resolvers.promise = new Promise((resolve, reject) =>
+    Object.assign(resolvers, { resolve, reject })
+  )
+  return resolvers
+}
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  watchFolders: [
+    path.resolve(__dirname, '../node_modules'),
+    path.resolve(__dirname, '../vault-core')
+  ]
+})

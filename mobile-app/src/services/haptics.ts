@@ -1,0 +1,3 @@
+export interface Haptics {
+  play(feedback: 'tick' | 'success' | 'error'): void
+}

@@ -1,0 +1,31 @@
+import type { CryptoProvider } from '@sixfold/vault-core/crypto/cryptoProvider'
+import type { Clock } from '@sixfold/vault-core/platform/clock'
+import type { Database } from '@sixfold/vault-core/platform/database'
+import type { Keystore } from '@sixfold/vault-core/platform/keystore'
+import type { AppLifecycle } from './appLifecycle'
+import type { Biometrics } from './biometrics'
+import type { Clipboard } from './clipboard'
+import type { DeviceInfo } from './deviceInfo'
+import type { Files } from './files'
+import type { Haptics } from './haptics'
+import type { Links } from './links'
+import type { QrScanner } from './qrScanner'
+import type { ScreenCapture } from './screenCapture'
+
+/** Everything that the app needs from the device. The entry point supplies it. */
+export interface Services {
+  appLifecycle: AppLifecycle
+  biometrics: Biometrics
+  clipboard: Clipboard
+  clock: Clock
+  crypto: CryptoProvider
+  /** Opens the file on first use, so that a failure reaches the caller of `execute`. */
+  database: Database
+  deviceInfo: DeviceInfo
+  files: Files
+  haptics: Haptics
+  keystore: Keystore
+  links: Links
+  qrScanner: QrScanner
+  screenCapture: ScreenCapture
+}
