@@ -1,0 +1,78 @@
+import type {
+  AuthenticationPrompt,
+  Keystore,
+  KeystorePolicy,
+  KeystoreSlot
+} from '@sixfold/vault-core/platform/keystore'
+import type { Biometrics } from '../../mobile-app/src/services/biometrics'
+
+export interface KeystoreSnapshot {
+  keys: Map<string, { policy: KeystorePolicy; key: Uint8Array }>
+  secrets: Map<string, string>
+}
+
+export function createKeystoreStandIn(
+  biometrics: Biometrics,
+  snapshot?: KeystoreSnapshot
+) {
+  const keys: KeystoreSnapshot['keys'] = new Map(snapshot?.keys)
+  const secrets: KeystoreSnapshot['secrets'] = new Map(snapshot?.secrets)
+
+  const authenticate = (slot: KeystoreSlot, prompt: AuthenticationPrompt) =>
+    biometrics.confirmIdentity(prompt, {
+      allowPasscode: slot.policy === 'biometryOrPasscode'
+    })
+
+  const service: Keystore = {
+    async storeKey(slot, key, prompt) {
+      if (keys.has(slot.id)) {
+        throw new Error(`slot.id ${slot.id} has already been written`)
+      }
+      const outcome = await authenticate(slot, prompt)
+      if (outcome === 'success') {
+        keys.set(slot.id, { policy: slot.policy, key: Uint8Array.from(key) })
+      }
+      return outcome
+    },
+    async readKey(slot, prompt) {
+      const entry = keys.get(slot.id)
+      if (!entry) return { status: 'missing' }
+      const status = await authenticate(slot, prompt)
+      return status === 'success'
+        ? { status, key: Uint8Array.from(entry.key) }
+        : { status }
+    },
+    async deleteKey(slot) {
+      keys.delete(slot.id)
+    },
+    async writeSecret(name, value) {
+      secrets.set(name, value)
+    },
+    readSecret: async (name) => secrets.get(name) ?? null,
+    async deleteSecret(name) {
+      secrets.delete(name)
+    },
+    async clear() {
+      keys.clear()
+      secrets.clear()
+    }
+  }
+
+  return {
+    service,
+    /** Enrols another face or finger, which invalidates the keys of the `currentBiometrySet` policy. */
+    changeEnrolment() {
+      for (const [slotId, { policy }] of keys) {
+        if (policy === 'currentBiometrySet') keys.delete(slotId)
+      }
+    },
+    /** Loses every key, as removing the device passcode does. */
+    loseKeys: () => keys.clear(),
+    getSnapshot: (): KeystoreSnapshot => ({
+      keys: new Map(keys),
+      secrets: new Map(secrets)
+    })
+  }
+}
+
+export type KeystoreStandIn = ReturnType<typeof createKeystoreStandIn>

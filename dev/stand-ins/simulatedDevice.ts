@@ -1,0 +1,102 @@
+import type { CryptoProvider } from '@sixfold/vault-core/crypto/cryptoProvider'
+import type { ComponentType } from 'react'
+import type { SqlJsStatic } from 'sql.js'
+import type { Services } from '../../mobile-app/src/services/services'
+import { createAppLifecycleStandIn } from './appLifecycleStandIn'
+import { createBiometricsStandIn } from './biometricsStandIn'
+import { createClipboardStandIn } from './clipboardStandIn'
+import { type ClockSnapshot, createClockStandIn } from './clockStandIn'
+import { createDatabaseStandIn } from './databaseStandIn'
+import {
+  createDeviceInfoStandIn,
+  type DeviceInfoOptions
+} from './deviceInfoStandIn'
+import { createFilesStandIn } from './filesStandIn'
+import { createHapticsStandIn } from './hapticsStandIn'
+import { createKeystoreStandIn, type KeystoreSnapshot } from './keystoreStandIn'
+import { createLinksStandIn } from './linksStandIn'
+import {
+  type CameraPictureProps,
+  createQrScannerStandIn
+} from './qrScannerStandIn'
+import { createScreenCaptureStandIn } from './screenCaptureStandIn'
+
+/** What a device keeps while it is switched off. */
+export interface DeviceSnapshot {
+  databaseFile: Uint8Array
+  keystore: KeystoreSnapshot
+  clock?: ClockSnapshot
+}
+
+export interface SimulatedDeviceOptions extends DeviceInfoOptions {
+  crypto: CryptoProvider
+  sqlJs: SqlJsStatic
+  snapshot?: DeviceSnapshot
+  CameraPicture?: ComponentType<CameraPictureProps>
+}
+
+/** A phone made of stand-ins. The app receives `services`; the other members play the user and the system. */
+export function createSimulatedDevice(options: SimulatedDeviceOptions) {
+  const { crypto, sqlJs, snapshot, CameraPicture } = options
+
+  const appLifecycle = createAppLifecycleStandIn()
+  const biometrics = createBiometricsStandIn(appLifecycle)
+  const clock = createClockStandIn(snapshot?.clock)
+  const clipboard = createClipboardStandIn(clock)
+  const database = createDatabaseStandIn(sqlJs, snapshot?.databaseFile)
+  const deviceInfo = createDeviceInfoStandIn(options)
+  const files = createFilesStandIn()
+  const haptics = createHapticsStandIn()
+  const keystore = createKeystoreStandIn(biometrics.service, snapshot?.keystore)
+  const links = createLinksStandIn()
+  const qrScanner = createQrScannerStandIn(CameraPicture)
+  const screenCapture = createScreenCaptureStandIn()
+
+  const services: Services = {
+    appLifecycle: appLifecycle.service,
+    biometrics: biometrics.service,
+    clipboard: clipboard.service,
+    clock: clock.service,
+    crypto,
+    database: database.service,
+    deviceInfo: deviceInfo.service,
+    files: files.service,
+    haptics: haptics.service,
+    keystore: keystore.service,
+    links: links.service,
+    qrScanner: qrScanner.service,
+    screenCapture: screenCapture.service
+  }
+
+  return {
+    services,
+    appLifecycle,
+    biometrics,
+    clipboard,
+    clock,
+    database,
+    deviceInfo,
+    files,
+    haptics,
+    keystore,
+    links,
+    qrScanner,
+    screenCapture,
+    /** Discards what belongs to the app's process. Call it between unmounting the app and rendering it again. */
+    endAppProcess() {
+      biometrics.prompt.close()
+      files.picker.close()
+      qrScanner.photoPicker.close()
+      database.reopen()
+      links.setInitialUrl(null)
+      appLifecycle.moveToForeground()
+    },
+    getSnapshot: (): DeviceSnapshot => ({
+      databaseFile: database.exportFile(),
+      keystore: keystore.getSnapshot(),
+      clock: clock.getSnapshot()
+    })
+  }
+}
+
+export type SimulatedDevice = ReturnType<typeof createSimulatedDevice>
