@@ -1,0 +1,46 @@
+import { ZxcvbnFactory, type MatchEstimated } from '@zxcvbn-ts/core'
+import * as commonLanguage from '@zxcvbn-ts/language-common'
+import * as englishLanguage from '@zxcvbn-ts/language-en'
+
+// This module holds 2 MB of dictionaries. Load it with a dynamic import.
+
+/** zxcvbn's cost grows faster than the length. Further characters are ignored, which can only underestimate. */
+const MAX_ANALYZED_LENGTH = 64
+
+const CHARACTER_POOLS = [
+  { pattern: /[a-z]/, size: 26 },
+  { pattern: /[A-Z]/, size: 26 },
+  { pattern: /\d/, size: 10 },
+  { pattern: /[ -/:-@[-`{-~]/, size: 33 },
+  { pattern: /[^ -~]/, size: 64 }
+]
+
+const zxcvbn = new ZxcvbnFactory({
+  dictionary: { ...commonLanguage.dictionary, ...englishLanguage.dictionary },
+  graphs: commonLanguage.adjacencyGraphs
+})
+
+/**
+ * Bits of entropy: log2(guesses) for each pattern that zxcvbn finds, and character-pool bits for the rest.
+ * zxcvbn alone allows 10 guesses per random character, and the pool formula alone rates "Password123!" strong.
+ */
+export function estimateEntropy(password: string): number {
+  const segments = zxcvbn.check(password.slice(0, MAX_ANALYZED_LENGTH))
+    .sequence as MatchEstimated[]
+  return segments.reduce(
+    (bits, segment) => bits + getSegmentEntropy(segment),
+    0
+  )
+}
+
+function getSegmentEntropy({
+  pattern,
+  token,
+  guesses
+}: MatchEstimated): number {
+  if (pattern !== 'bruteforce') return Math.log2(guesses)
+  const poolSize = CHARACTER_POOLS.filter((pool) =>
+    pool.pattern.test(token)
+  ).reduce((sum, pool) => sum + pool.size, 0)
+  return Array.from(token).length * Math.log2(poolSize)
+}
