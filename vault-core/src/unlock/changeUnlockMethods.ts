@@ -78,12 +78,8 @@ async function saveWithNewSlot(
     })
   )
   if (typeof keystoreSlot === 'string') return keystoreSlot
-  try {
-    await saveKeyProtection(session, { passwordWrap, keystoreSlot })
-  } catch (error) {
-    await discardKeystoreSlot(session.device, keystoreSlot)
-    throw error
-  }
+  // If this fails the slot is left in place: after an I/O error, the commit may have happened.
+  await saveKeyProtection(session, { passwordWrap, keystoreSlot })
   return 'success'
 }
 

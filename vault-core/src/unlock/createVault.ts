@@ -17,11 +17,7 @@ import { VaultCipher } from '../vault/VaultCipher'
 import type { VaultDevice } from '../vault/vaultDevice'
 import { VaultError } from '../vault/vaultError'
 import { VaultSession } from '../vault/VaultSession'
-import {
-  createKeystoreSlot,
-  discardKeystoreSlot,
-  discardVaultSecrets
-} from './keystoreSlots'
+import { createKeystoreSlot, discardVaultSecrets } from './keystoreSlots'
 import { wrapVaultKey } from './passwordWrap'
 
 export interface CreateVaultOptions extends VaultContent {
@@ -75,31 +71,19 @@ export async function createVault(
     passwordWrap,
     keystoreSlot
   }
-  await storeVault(device, header, cipher, options)
+  const replacedHeaders = await device.connection.runWriteTransaction(
+    async (transaction) => {
+      const deletedHeaders = options.replacesExisting
+        ? await deleteVaults(transaction, vaultIndex)
+        : []
+      await writeVaultHeader(transaction, header)
+      await writeVaultContent(transaction, cipher, options)
+      return deletedHeaders
+    }
+  )
+  await discardVaultSecrets(device, replacedHeaders)
 
   const session = await VaultSession.open(device, header, cipher)
   await session.refresh()
   return { status: 'success', session }
-}
-
-async function storeVault(
-  device: VaultDevice,
-  header: VaultHeader,
-  cipher: VaultCipher,
-  options: CreateVaultOptions
-): Promise<void> {
-  let replacedHeaders: VaultHeader[] = []
-  try {
-    await device.connection.runWriteTransaction(async (transaction) => {
-      if (options.replacesExisting)
-        replacedHeaders = await deleteVaults(transaction, header.vaultIndex)
-      await writeVaultHeader(transaction, header)
-      await writeVaultContent(transaction, cipher, options)
-    })
-  } catch (error) {
-    cipher.destroy()
-    await discardKeystoreSlot(device, header.keystoreSlot)
-    throw error
-  }
-  await discardVaultSecrets(device, replacedHeaders)
 }

@@ -1,0 +1,5 @@
+import type { RouteComponents } from './routeComponents'
+
+export type CodeRouteParams = {}
+
+export const codeRoutes: RouteComponents<CodeRouteParams> = {}

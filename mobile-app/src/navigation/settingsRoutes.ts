@@ -1,0 +1,5 @@
+import type { RouteComponents } from './routeComponents'
+
+export type SettingsRouteParams = {}
+
+export const settingsRoutes: RouteComponents<SettingsRouteParams> = {}

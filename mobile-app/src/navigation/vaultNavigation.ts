@@ -1,0 +1,27 @@
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp
+} from '@react-navigation/native'
+import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
+import type { CodeRouteParams } from './codeRoutes'
+import type { SettingsRouteParams } from './settingsRoutes'
+import type { TransferRouteParams } from './transferRoutes'
+
+/** Parameters are ids and options, never decrypted items. */
+export type VaultRouteParams = CodeRouteParams &
+  SettingsRouteParams &
+  TransferRouteParams
+
+export type VaultNavigation = NativeStackNavigationProp<VaultRouteParams>
+
+export function useVaultNavigation(): VaultNavigation {
+  return useNavigation<VaultNavigation>()
+}
+
+export function useRouteParams<
+  Name extends keyof VaultRouteParams
+>(): VaultRouteParams[Name] {
+  return useRoute<RouteProp<VaultRouteParams, Name>>()
+    .params as VaultRouteParams[Name]
+}

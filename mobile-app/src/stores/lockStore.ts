@@ -1,0 +1,121 @@
+import { t } from '@lingui/core/macro'
+import {
+  createVault,
+  type CreateVaultOptions,
+  type CreateVaultResult
+} from '@sixfold/vault-core/unlock/createVault'
+import type { PasswordRejection } from '@sixfold/vault-core/unlock/throttle'
+import {
+  readUnlockMethods,
+  unlockWithBiometrics,
+  unlockWithPassword,
+  type BiometricUnlockFailure,
+  type UnlockMethods,
+  type UnlockSuccess
+} from '@sixfold/vault-core/unlock/unlockVault'
+import { isVaultError } from '@sixfold/vault-core/vault/vaultError'
+import type { VaultSession } from '@sixfold/vault-core/vault/VaultSession'
+import { createAuthenticationPrompt } from './authenticationPrompt'
+import { defineAppStore } from './defineStore'
+import { getDeviceStore, getVaultDevice } from './deviceStore'
+import type { SessionScope } from './scopes'
+
+export type UnlockMethod = 'password' | 'biometrics'
+
+export type LockPhase =
+  | { name: 'starting' }
+  | { name: 'failed'; reason: 'newerFormat' | 'unreadable' }
+  | { name: 'onboarding' }
+  /** After the user's own lock, the biometric prompt waits for a tap. */
+  | { name: 'locked'; methods: UnlockMethods; isLockedByUser: boolean }
+  | { name: 'unlocked'; scope: SessionScope; method: UnlockMethod }
+
+interface LockState {
+  phase: LockPhase
+  /** Opens the database and shows onboarding or the lock screen. */
+  start(): Promise<void>
+  createVault(options: CreateVaultOptions): Promise<CreateVaultResult>
+  unlockWithPassword(
+    password: string
+  ): Promise<UnlockSuccess | PasswordRejection>
+  unlockWithBiometrics(): Promise<UnlockSuccess | BiometricUnlockFailure>
+  lock(cause: 'user' | 'system'): void
+}
+
+export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
+  async function showLockScreen(isLockedByUser: boolean): Promise<void> {
+    try {
+      const { device, openDevice } = getDeviceStore(app).getState()
+      const methods = await readUnlockMethods(device ?? (await openDevice()))
+      if (get().phase.name === 'unlocked') return
+      set({
+        phase: methods
+          ? { name: 'locked', methods, isLockedByUser }
+          : { name: 'onboarding' }
+      })
+    } catch (error) {
+      // A failed read must never lead to onboarding, which would offer to create a vault over the unreadable one.
+      set({
+        phase: {
+          name: 'failed',
+          reason: isVaultError(error, 'newer_format')
+            ? 'newerFormat'
+            : 'unreadable'
+        }
+      })
+    }
+  }
+
+  function enterSession(session: VaultSession, method: UnlockMethod): void {
+    const { phase } = get()
+    set({
+      phase: {
+        name: 'unlocked',
+        scope: { app, services: app.services, session },
+        method
+      }
+    })
+    if (phase.name === 'unlocked') phase.scope.session.lock()
+  }
+
+  return {
+    phase: { name: 'starting' },
+
+    start: () => showLockScreen(false),
+
+    async createVault(options) {
+      const result = await createVault(getVaultDevice(app), options)
+      if (result.status === 'success') {
+        enterSession(
+          result.session,
+          options.password === undefined ? 'biometrics' : 'password'
+        )
+      }
+      return result
+    },
+
+    async unlockWithPassword(password) {
+      const result = await unlockWithPassword(getVaultDevice(app), password)
+      if (result.status === 'success') enterSession(result.session, 'password')
+      return result
+    },
+
+    async unlockWithBiometrics() {
+      const result = await unlockWithBiometrics(
+        getVaultDevice(app),
+        createAuthenticationPrompt(t`Unlock Sixfold`)
+      )
+      if (result.status === 'success')
+        enterSession(result.session, 'biometrics')
+      return result
+    },
+
+    lock(cause) {
+      const { phase } = get()
+      if (phase.name !== 'unlocked') return
+      set({ phase: { name: 'starting' } })
+      phase.scope.session.lock()
+      void showLockScreen(cause === 'user')
+    }
+  }
+})
