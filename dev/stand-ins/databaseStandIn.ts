@@ -7,7 +7,8 @@ const WRITE_STATEMENT_PATTERN =
 /** Real SQLite, compiled to WebAssembly, on a file in memory. */
 export function createDatabaseStandIn(
   sqlJs: SqlJsStatic,
-  initialFileBytes?: Uint8Array
+  initialFileBytes?: Uint8Array,
+  onStatement?: () => void
 ) {
   // sql.js writes into the array that it is given.
   const openConnection = (fileBytes?: Uint8Array) =>
@@ -32,6 +33,7 @@ export function createDatabaseStandIn(
         return rows
       } finally {
         statement.free()
+        onStatement?.()
       }
     }
   }

@@ -13,7 +13,8 @@ export interface KeystoreSnapshot {
 
 export function createKeystoreStandIn(
   biometrics: Biometrics,
-  snapshot?: KeystoreSnapshot
+  snapshot?: KeystoreSnapshot,
+  onChange?: () => void
 ) {
   const keys: KeystoreSnapshot['keys'] = new Map(snapshot?.keys)
   const secrets: KeystoreSnapshot['secrets'] = new Map(snapshot?.secrets)
@@ -31,6 +32,7 @@ export function createKeystoreStandIn(
       const outcome = await authenticate(slot, prompt)
       if (outcome === 'success') {
         keys.set(slot.id, { policy: slot.policy, key: Uint8Array.from(key) })
+        onChange?.()
       }
       return outcome
     },
@@ -44,17 +46,21 @@ export function createKeystoreStandIn(
     },
     async deleteKey(slot) {
       keys.delete(slot.id)
+      onChange?.()
     },
     async writeSecret(name, value) {
       secrets.set(name, value)
+      onChange?.()
     },
     readSecret: async (name) => secrets.get(name) ?? null,
     async deleteSecret(name) {
       secrets.delete(name)
+      onChange?.()
     },
     async clear() {
       keys.clear()
       secrets.clear()
+      onChange?.()
     }
   }
 
@@ -65,9 +71,13 @@ export function createKeystoreStandIn(
       for (const [slotId, { policy }] of keys) {
         if (policy === 'currentBiometrySet') keys.delete(slotId)
       }
+      onChange?.()
     },
     /** Loses every key, as removing the device passcode does. */
-    loseKeys: () => keys.clear(),
+    loseKeys() {
+      keys.clear()
+      onChange?.()
+    },
     getSnapshot: (): KeystoreSnapshot => ({
       keys: new Map(keys),
       secrets: new Map(secrets)

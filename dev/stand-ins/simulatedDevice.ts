@@ -33,21 +33,31 @@ export interface SimulatedDeviceOptions extends DeviceInfoOptions {
   sqlJs: SqlJsStatic
   snapshot?: DeviceSnapshot
   CameraPicture?: ComponentType<CameraPictureProps>
+  /** Called whenever the database or the keystore may have changed. */
+  onStorageChange?: () => void
 }
 
 /** A phone made of stand-ins. The app receives `services`; the other members play the user and the system. */
 export function createSimulatedDevice(options: SimulatedDeviceOptions) {
-  const { crypto, sqlJs, snapshot, CameraPicture } = options
+  const { crypto, sqlJs, snapshot, CameraPicture, onStorageChange } = options
 
   const appLifecycle = createAppLifecycleStandIn()
   const biometrics = createBiometricsStandIn(appLifecycle)
   const clock = createClockStandIn(snapshot?.clock)
   const clipboard = createClipboardStandIn(clock)
-  const database = createDatabaseStandIn(sqlJs, snapshot?.databaseFile)
+  const database = createDatabaseStandIn(
+    sqlJs,
+    snapshot?.databaseFile,
+    onStorageChange
+  )
   const deviceInfo = createDeviceInfoStandIn(options)
   const files = createFilesStandIn()
   const haptics = createHapticsStandIn()
-  const keystore = createKeystoreStandIn(biometrics.service, snapshot?.keystore)
+  const keystore = createKeystoreStandIn(
+    biometrics.service,
+    snapshot?.keystore,
+    onStorageChange
+  )
   const links = createLinksStandIn()
   const qrScanner = createQrScannerStandIn(CameraPicture)
   const screenCapture = createScreenCaptureStandIn()

@@ -1,0 +1,89 @@
+import { flushSync } from 'react-dom'
+import initSqlJs from 'sql.js'
+import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url'
+import { createStore } from 'zustand/vanilla'
+import { seedVault } from '../sample-vault/seedVault'
+import {
+  createSimulatedDevice,
+  type DeviceSnapshot,
+  type SimulatedDevice
+} from '../stand-ins/simulatedDevice'
+import { browserCrypto } from './browserCrypto'
+import { CameraPicture } from './CameraPicture'
+import { previewOptions } from './previewOptions'
+import { openSnapshotStorage } from './snapshotStorage'
+
+interface SessionState {
+  device: SimulatedDevice | null
+  isAppRunning: boolean
+}
+
+/** Owns the simulated device, and starts and stops the app on it. */
+export async function createPreviewSession() {
+  const sqlJs = await initSqlJs({ locateFile: () => sqlWasmUrl })
+  const storage = await openSnapshotStorage(previewOptions.device)
+  const store = createStore<SessionState>(() => ({
+    device: null,
+    isAppRunning: false
+  }))
+  let saveTimer: number | undefined
+
+  /** A scenario never replaces the saved device. */
+  function scheduleSave() {
+    if (previewOptions.scenario) return
+    window.clearTimeout(saveTimer)
+    saveTimer = window.setTimeout(() => {
+      const { device } = store.getState()
+      // The statement that ends the transaction schedules another save.
+      if (!device || device.database.isInTransaction()) return
+      void storage.save(device.getSnapshot())
+    })
+  }
+
+  function createDevice(snapshot?: DeviceSnapshot): SimulatedDevice {
+    return createSimulatedDevice({
+      crypto: browserCrypto,
+      sqlJs,
+      snapshot,
+      CameraPicture,
+      onStorageChange: scheduleSave,
+      platform: previewOptions.platform,
+      languageTags: [previewOptions.language ?? 'en-US'],
+      apiBaseUrl: window.location.origin
+    })
+  }
+
+  /** Ends the app's process if it is running, then launches it on `device`. */
+  function launchApp(device: SimulatedDevice, initialUrl?: string) {
+    flushSync(() => store.setState({ isAppRunning: false }))
+    store.getState().device?.endAppProcess()
+    if (initialUrl) device.links.setInitialUrl(initialUrl)
+    flushSync(() => store.setState({ device, isAppRunning: true }))
+    scheduleSave()
+  }
+
+  function launchWithManualPrompts(device: SimulatedDevice) {
+    device.biometrics.setOutcome('manual')
+    launchApp(device)
+  }
+
+  return {
+    store,
+    createDevice,
+    launchApp,
+    scheduleSave,
+    async openSavedDevice() {
+      launchWithManualPrompts(createDevice(await storage.load()))
+    },
+    eraseDevice: () => launchWithManualPrompts(createDevice()),
+    async loadSampleVault() {
+      const device = createDevice()
+      await seedVault(device)
+      // Approves the prompt of the first unlock.
+      device.biometrics.prompt.answer('success')
+      launchWithManualPrompts(device)
+    }
+  }
+}
+
+export type PreviewSession = Awaited<ReturnType<typeof createPreviewSession>>
