@@ -16,11 +16,14 @@ import {
 import { isVaultError } from '@sixfold/vault-core/vault/vaultError'
 import type { VaultSession } from '@sixfold/vault-core/vault/VaultSession'
 import { createAuthenticationPrompt } from './authenticationPrompt'
-import { defineAppStore } from './defineStore'
+import { defineAppStore, useAppStore } from './defineStore'
 import { getDeviceStore, getVaultDevice } from './deviceStore'
-import type { SessionScope } from './scopes'
+import { useAppScope, type SessionScope } from './scopes'
 
 export type UnlockMethod = 'password' | 'biometrics'
+
+/** What the user has to settle once the vault is open. */
+export type UnlockFollowUp = 'resetPassword' | 'repairBiometrics'
 
 export type LockPhase =
   | { name: 'starting' }
@@ -32,6 +35,8 @@ export type LockPhase =
 
 interface LockState {
   phase: LockPhase
+  followUp: UnlockFollowUp | null
+  setFollowUp(followUp: UnlockFollowUp | null): void
   /** Opens the database and shows onboarding or the lock screen. */
   start(): Promise<void>
   createVault(options: CreateVaultOptions): Promise<CreateVaultResult>
@@ -80,12 +85,16 @@ export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
 
   return {
     phase: { name: 'starting' },
+    followUp: null,
+
+    setFollowUp: (followUp) => set({ followUp }),
 
     start: () => showLockScreen(false),
 
     async createVault(options) {
       const result = await createVault(getVaultDevice(app), options)
       if (result.status === 'success') {
+        set({ followUp: null })
         enterSession(
           result.session,
           options.password === undefined ? 'biometrics' : 'password'
@@ -107,15 +116,24 @@ export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
       )
       if (result.status === 'success')
         enterSession(result.session, 'biometrics')
+      if (result.status === 'keyLost') set({ followUp: 'repairBiometrics' })
       return result
     },
 
     lock(cause) {
       const { phase } = get()
       if (phase.name !== 'unlocked') return
-      set({ phase: { name: 'starting' } })
+      set({ phase: { name: 'starting' }, followUp: null })
       phase.scope.session.lock()
       void showLockScreen(cause === 'user')
     }
   }
 })
+
+export function useLockActions(): Omit<LockState, 'phase' | 'followUp'> {
+  return getLockStore(useAppScope()).getState()
+}
+
+export function useLockPhase(): LockPhase {
+  return useAppStore(getLockStore, (state) => state.phase)
+}
