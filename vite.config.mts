@@ -59,6 +59,7 @@ const PREBUNDLED_LIBRARIES = [
   'react-native-svg',
   'react-native-toast-message',
   'react-native-uuid',
+  'react-native-web',
   'react-native-worklets',
   'tldts',
   'zod',

@@ -1,5 +1,4 @@
 import { createRoot } from 'react-dom/client'
-import { Panel } from './panel/Panel'
 import { registerFonts } from './preview/fonts'
 import { Phone } from './preview/Phone'
 import { previewOptions } from './preview/previewOptions'
@@ -13,7 +12,10 @@ createRoot(document.querySelector('#root')!).render(<Phone session={session} />)
 
 // phone.html also works alone, without the frame and the panel.
 const panelElement = window.parent.document.querySelector('#panel')
-if (panelElement) createRoot(panelElement).render(<Panel session={session} />)
+if (panelElement) {
+  const { Panel } = await import('./panel/Panel')
+  createRoot(panelElement).render(<Panel session={session} />)
+}
 
 publishScenarioList()
 if (previewOptions.scenario)

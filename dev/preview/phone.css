@@ -34,16 +34,25 @@ body > div[style*='safe-area-inset-top'] {
 .home-indicator {
   position: fixed;
   z-index: 20001;
-  color: white;
   pointer-events: none;
-  /* Contrasts with whichever screen is below. */
-  mix-blend-mode: difference;
+}
+/* Black over a light screen, and white over a dark one. */
+.status-bar div,
+.home-indicator {
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
+}
+.status-bar div {
+  width: 70px;
+  height: 14px;
+}
+.status-bar svg {
+  position: absolute;
 }
 .status-bar {
   inset: 0 0 auto;
   height: var(--inset-top);
   box-sizing: border-box;
-  padding: 4px 26px 0 38px;
+  padding: 6px 26px 0;
   display: flex;
   align-items: center;
   justify-content: space-between;
@@ -53,7 +62,6 @@ body > div[style*='safe-area-inset-top'] {
   inset: auto calc(50% - 67px) 8px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
 }
 
 .system-dialog,
