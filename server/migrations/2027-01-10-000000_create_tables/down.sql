@@ -1,0 +1,1 @@
+DROP TABLE jobs, rate_limits, sign_in_codes, subscriptions, vaults, accounts;
