@@ -15,11 +15,23 @@ import { SessionScopeContext, type SessionScope } from '../stores/scopes'
 import { startSessionTasks } from '../stores/sessionTasks'
 import { useLifecycleState } from '../stores/useLifecycleState'
 import { codeRoutes } from './codeRoutes'
+import { loginRoutes } from './loginRoutes'
+import { noteRoutes } from './noteRoutes'
+import { premiumRoutes } from './premiumRoutes'
 import { RouteStack } from './RouteStack'
 import { settingsRoutes } from './settingsRoutes'
+import { syncRoutes } from './syncRoutes'
 import { transferRoutes } from './transferRoutes'
 
-const vaultRoutes = { ...codeRoutes, ...settingsRoutes, ...transferRoutes }
+const vaultRoutes = {
+  ...codeRoutes,
+  ...loginRoutes,
+  ...noteRoutes,
+  ...premiumRoutes,
+  ...settingsRoutes,
+  ...syncRoutes,
+  ...transferRoutes
+}
 
 /** Everything that shows vault content. Locking unmounts it. */
 export function VaultNavigator({ scope }: { scope: SessionScope }) {

@@ -5,11 +5,19 @@ import {
 } from '@react-navigation/native'
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack'
 import type { CodeRouteParams } from './codeRoutes'
+import type { LoginRouteParams } from './loginRoutes'
+import type { NoteRouteParams } from './noteRoutes'
+import type { PremiumRouteParams } from './premiumRoutes'
 import type { SettingsRouteParams } from './settingsRoutes'
+import type { SyncRouteParams } from './syncRoutes'
 import type { TransferRouteParams } from './transferRoutes'
 
 /** Parameters are ids and options, never decrypted items. */
 export type VaultRouteParams = CodeRouteParams &
+  LoginRouteParams &
+  NoteRouteParams &
+  PremiumRouteParams &
+  SyncRouteParams &
   SettingsRouteParams &
   TransferRouteParams
 
