@@ -1,5 +1,6 @@
 import './src/polyfills'
 import { AppRegistry } from 'react-native'
+import { initialWindowMetrics } from 'react-native-safe-area-context'
 import { name as appName } from './app.json'
 import { createServices } from './src/adapters/createServices'
 import { App } from './src/App'
@@ -7,7 +8,7 @@ import { App } from './src/App'
 const services = createServices()
 
 function Root() {
-  return <App services={services} />
+  return <App services={services} initialMetrics={initialWindowMetrics} />
 }
 
 AppRegistry.registerComponent(appName, () => Root)
