@@ -10,7 +10,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 2
-const MAX_LARGE_FONT_SCALE = 1.4
+export const MAX_LARGE_FONT_SCALE = 1.4
 const LARGE_FONT_SIZE = 22
 
 export function Text({

@@ -2,6 +2,7 @@ import { parseOtpAccount, type OtpAccount } from './otpAccount'
 import {
   createOtpFormSchema,
   EMPTY_OTP_FORM,
+  getChangedOtpFields,
   parseTags,
   toOtpFormValues,
   type OtpFormValues
@@ -81,5 +82,22 @@ describe('parseTags', () => {
       'Work',
       'Side project'
     ])
+  })
+})
+
+describe('getChangedOtpFields', () => {
+  it('leaves out the counter when only the name has changed', () => {
+    const account = parseOtpAccount({
+      ...VALID_VALUES,
+      otpType: 'hotp',
+      counter: 7
+    })
+
+    const patch = getChangedOtpFields(
+      { ...account, tags: ['Work'], notes: '' },
+      { account: { ...account, issuer: 'Renamed' }, tags: ['Work'], notes: '' }
+    )
+
+    expect(patch).toEqual({ issuer: 'Renamed' })
   })
 })

@@ -99,6 +99,22 @@ export function createOtpFormSchema(existing?: OtpAccount) {
     }))
 }
 
+type EditableOtpFields = OtpAccount & Pick<OtpFormResult, 'tags' | 'notes'>
+
+/** Only what the user changed, so that saving does not undo an edit or a counter that was synced meanwhile. */
+export function getChangedOtpFields(
+  original: EditableOtpFields,
+  { account, tags, notes }: OtpFormResult
+): Partial<EditableOtpFields> {
+  const edited: EditableOtpFields = { ...account, tags, notes }
+  const changedKeys = (
+    Object.keys(edited) as (keyof EditableOtpFields)[]
+  ).filter(
+    (key) => JSON.stringify(edited[key]) !== JSON.stringify(original[key])
+  )
+  return Object.fromEntries(changedKeys.map((key) => [key, edited[key]]))
+}
+
 /** Splits at commas, and drops empty tags and repeats that differ only in case or accents. */
 export function parseTags(text: string): string[] {
   const tagsByKey = new Map<string, string>()

@@ -1,0 +1,103 @@
+import { useLingui } from '@lingui/react/macro'
+import { formatSecret } from '@sixfold/vault-core/otp/formatCode'
+import { editItem } from '@sixfold/vault-core/vault/itemOperations'
+import type { OtpEntry } from '@sixfold/vault-core/vault/items'
+import { Button } from '../../components/Button'
+import { Card } from '../../components/Card'
+import { DetailRow } from '../../components/DetailRow'
+import { ListRow, SwitchRow } from '../../components/ListRow'
+import { LiveCodeRow } from '../../components/live-code/LiveCodeRow'
+import { reportError } from '../../components/reportError'
+import { Screen } from '../../components/Screen'
+import { SecretRow } from '../../components/SecretRow'
+import { Text } from '../../components/Text'
+import {
+  useRouteParams,
+  useVaultNavigation
+} from '../../navigation/vaultNavigation'
+import { useSession } from '../../stores/scopes'
+import { useItemOfType } from '../../stores/vaultHooks'
+import { DeleteItemRow } from '../items/DeleteItemRow'
+import { HistoryRow } from '../items/HistoryRow'
+import { ItemHeader } from '../items/ItemHeader'
+import { MissingItemScreen } from '../items/MissingItemScreen'
+import { ExportQrRow } from './ExportQrRow'
+import { formatAlgorithm, formatPeriod, OTP_TYPE_LABELS } from './otpLabels'
+
+export function CodeDetailScreen() {
+  const { t, i18n } = useLingui()
+  const navigation = useVaultNavigation()
+  const session = useSession()
+  const { id } = useRouteParams<'CodeDetail'>()
+  const entry = useItemOfType('otp', id)
+  if (!entry) return <MissingItemScreen />
+
+  const date = i18n.date(new Date(entry.createdAt), { dateStyle: 'long' })
+  return (
+    <Screen
+      onBack={navigation.goBack}
+      trailing={
+        <Button
+          variant="text"
+          isCompact
+          label={t`Edit`}
+          onPress={() => navigation.navigate('EditCode', { id })}
+        />
+      }
+    >
+      <ItemHeader item={entry} />
+      <Card>
+        <LiveCodeRow entry={entry} />
+        <SecretRow
+          label={t`Setup key`}
+          value={entry.secret}
+          displayValue={formatSecret(entry.secret)}
+        />
+        {entry.tags.length > 0 && (
+          <DetailRow label={t`Tags`} value={entry.tags.join(', ')} />
+        )}
+        {entry.notes !== '' && (
+          <DetailRow label={t`Notes`} value={entry.notes} />
+        )}
+      </Card>
+      <Card>
+        <SwitchRow
+          icon="pin-outline"
+          title={t`Pin to the top`}
+          isOn={entry.pinned}
+          onChange={(pinned) =>
+            editItem(session, entry, { pinned }).catch(reportError)
+          }
+        />
+        <ExportQrRow entry={entry} />
+        <HistoryRow item={entry} />
+      </Card>
+      <ParametersCard entry={entry} />
+      <Card>
+        <DeleteItemRow
+          item={entry}
+          warning={t`This doesn’t turn off two-factor sign-in, so make sure that you have another way in.`}
+        />
+      </Card>
+      <Text variant="caption" color="textMuted" isCentered>
+        {t`Added ${date}`}
+      </Text>
+    </Screen>
+  )
+}
+
+function ParametersCard({ entry }: { entry: OtpEntry }) {
+  const { t } = useLingui()
+  return (
+    <Card>
+      <ListRow title={t`Type`} value={t(OTP_TYPE_LABELS[entry.otpType])} />
+      <ListRow title={t`Algorithm`} value={formatAlgorithm(entry.algorithm)} />
+      <ListRow title={t`Digits`} value={String(entry.digits)} />
+      {entry.otpType === 'hotp' ? (
+        <ListRow title={t`Counter`} value={String(entry.counter)} />
+      ) : (
+        <ListRow title={t`Period`} value={formatPeriod(entry.period)} />
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,83 @@
+import { useLingui } from '@lingui/react/macro'
+import { useIsFocused } from '@react-navigation/native'
+import { ITEM_TYPES } from '@sixfold/vault-core/vault/items'
+import { useState, type ReactNode } from 'react'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { IconButton } from '../../components/IconButton'
+import { Screen } from '../../components/Screen'
+import { SearchField } from '../../components/SearchField'
+import { useAndroidBack } from '../../components/useAndroidBack'
+import { useSessionValue } from '../../stores/vaultHooks'
+import { spacing } from '../../theme'
+import { DamagedRecordsBanner } from './DamagedRecordsBanner'
+import { SearchResults } from './SearchResults'
+import { TabHeader } from './TabHeader'
+
+interface TabScreenProps {
+  title: string
+  /** The button beside the search field. */
+  addAction?: { label: string; onPress: () => void }
+  /** True for content that does not scroll itself, such as an empty state. */
+  isScrollable?: boolean
+  children: ReactNode
+}
+
+/** The frame of each tab. While there is a query, results from the whole vault replace `children`. */
+export function TabScreen({
+  title,
+  addAction,
+  isScrollable = false,
+  children
+}: TabScreenProps) {
+  const { t } = useLingui()
+  const [query, setQuery] = useState('')
+  const isFocused = useIsFocused()
+  const hasItems = useSessionValue(({ items }) =>
+    ITEM_TYPES.some((type) => items.listItems(type).length > 0)
+  )
+  const isSearching = hasItems && query.trim() !== ''
+  useAndroidBack(() => setQuery(''), isSearching && isFocused)
+
+  const content = isScrollable ? (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.scrollContent}
+    >
+      {children}
+    </ScrollView>
+  ) : (
+    children
+  )
+
+  return (
+    <Screen isTab isScrollable={false}>
+      <TabHeader title={title} />
+      <DamagedRecordsBanner />
+      {hasItems && (
+        <View style={styles.searchRow}>
+          <View style={styles.searchField}>
+            <SearchField
+              label={t`Search your vault`}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          {addAction && (
+            <IconButton isFilled icon="plus" iconSize={24} {...addAction} />
+          )}
+        </View>
+      )}
+      {isSearching ? (
+        <SearchResults query={query} onClear={() => setQuery('')} />
+      ) : (
+        content
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  searchField: { flex: 1 },
+  scrollContent: { flexGrow: 1 }
+})
