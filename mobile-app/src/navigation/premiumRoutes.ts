@@ -1,5 +1,10 @@
+import { PaywallScreen } from '../screens/premium/PaywallScreen'
 import type { RouteComponents } from './routeComponents'
 
-export type PremiumRouteParams = {}
+export type PremiumRouteParams = {
+  Paywall: undefined
+}
 
-export const premiumRoutes: RouteComponents<PremiumRouteParams> = {}
+export const premiumRoutes: RouteComponents<PremiumRouteParams> = {
+  Paywall: PaywallScreen
+}

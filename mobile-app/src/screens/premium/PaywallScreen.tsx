@@ -1,0 +1,6 @@
+import { useVaultNavigation } from '../../navigation/vaultNavigation'
+import { Paywall } from './Paywall'
+
+export function PaywallScreen() {
+  return <Paywall onClose={useVaultNavigation().goBack} />
+}
