@@ -29,7 +29,24 @@ export function SystemUi({ device }: { device: SimulatedDevice }) {
           </button>
         </div>
       )}
-      <StatusBar />
+      <div className="status-bar" aria-hidden>
+        <span>9:41</span>
+        <svg width="70" height="13" viewBox="0 0 70 13" fill="currentColor">
+          <rect y="8" width="3" height="4" rx="1" />
+          <rect x="4.7" y="5.5" width="3" height="6.5" rx="1" />
+          <rect x="9.4" y="3" width="3" height="9" rx="1" />
+          <rect x="14.1" y="0.5" width="3" height="11.5" rx="1" />
+          <path
+            d="M24 4.6a10 10 0 0 1 14 0M26.9 7.6a5.9 5.9 0 0 1 8.2 0"
+            fill="none"
+            stroke="currentColor"
+            strokeWidth="2"
+          />
+          <path d="m31 12.4-2.4-2.5a3.4 3.4 0 0 1 4.8 0z" />
+          <rect x="45" y="0.5" width="22" height="12" rx="3.5" />
+          <path d="M68 4.5a2.1 2.1 0 0 1 0 4z" />
+        </svg>
+      </div>
       <div className="home-indicator" />
     </>
   )
@@ -42,32 +59,6 @@ function SystemDialog({ title, hint }: { title: string; hint: string }) {
         <strong>{title}</strong>
         {hint}
       </p>
-    </div>
-  )
-}
-
-/** Each half is a contrast filter, clipped to the shape of its symbols. */
-function StatusBar() {
-  return (
-    <div className="status-bar" aria-hidden>
-      <div style={{ clipPath: 'url(#status-time)' }} />
-      <div style={{ clipPath: 'url(#status-icons)' }} />
-      <svg width="0" height="0">
-        <clipPath id="status-time">
-          <text x="12" y="12.5">
-            9:41
-          </text>
-        </clipPath>
-        <clipPath id="status-icons">
-          <rect y="8" width="3" height="4" rx="1" />
-          <rect x="4.7" y="5.5" width="3" height="6.5" rx="1" />
-          <rect x="9.4" y="3" width="3" height="9" rx="1" />
-          <rect x="14.1" y="0.5" width="3" height="11.5" rx="1" />
-          <path d="M23.3 3.9a11 11 0 0 1 15.4 0l-1.4 1.4a9 9 0 0 0-12.6 0zM26.2 6.9a6.9 6.9 0 0 1 9.6 0l-1.4 1.4a4.9 4.9 0 0 0-6.8 0zM31 12.4l-2.3-2.5a3.4 3.4 0 0 1 4.6 0z" />
-          <rect x="45" y="0.5" width="22" height="12" rx="3.5" />
-          <path d="M68 4.5a2.1 2.1 0 0 1 0 4z" />
-        </clipPath>
-      </svg>
     </div>
   )
 }

@@ -34,25 +34,16 @@ body > div[style*='safe-area-inset-top'] {
 .home-indicator {
   position: fixed;
   z-index: 20001;
+  color: white;
   pointer-events: none;
-}
-/* Black over a light screen, and white over a dark one. */
-.status-bar div,
-.home-indicator {
-  backdrop-filter: grayscale(1) invert(1) contrast(100);
-}
-.status-bar div {
-  width: 70px;
-  height: 14px;
-}
-.status-bar svg {
-  position: absolute;
+  /* Contrasts with whichever screen is below. */
+  mix-blend-mode: difference;
 }
 .status-bar {
   inset: 0 0 auto;
   height: var(--inset-top);
   box-sizing: border-box;
-  padding: 6px 26px 0;
+  padding: 4px 26px 0 38px;
   display: flex;
   align-items: center;
   justify-content: space-between;
@@ -62,6 +53,7 @@ body > div[style*='safe-area-inset-top'] {
   inset: auto calc(50% - 67px) 8px;
   height: 5px;
   border-radius: 3px;
+  background: currentColor;
 }
 
 .system-dialog,
