@@ -16,9 +16,11 @@ export function parseOtpUri(uri: string): OtpAccount {
     decodePercent(name),
     parameters.get('issuer') ?? ''
   )
+  // Valve's own URIs say `totp`, and are recognizable only by their issuer.
+  const encoder =
+    parameters.get('encoder') ?? (issuer === 'Steam' ? 'steam' : 'decimal')
   const isSteam =
-    uriType.toLowerCase() === 'totp' &&
-    (issuer === 'Steam' || parameters.get('encoder')?.toLowerCase() === 'steam')
+    uriType.toLowerCase() === 'totp' && encoder.toLowerCase() === 'steam'
 
   return parseOtpAccount({
     otpType: isSteam ? 'steam' : uriType,
@@ -44,6 +46,7 @@ export function formatOtpUri(account: OtpAccount): string {
     ...(issuer ? [`issuer=${encodeURIComponent(issuer)}`] : []),
     `algorithm=${algorithm}`,
     `digits=${digits}`,
+    ...(otpType === 'totp' && issuer === 'Steam' ? ['encoder=decimal'] : []),
     otpType === 'hotp'
       ? `counter=${account.counter}`
       : `period=${account.period}`
