@@ -1,8 +1,14 @@
 import type { CryptoProvider } from '@sixfold/vault-core/crypto/cryptoProvider'
+import type { Transport } from '@sixfold/vault-core/platform/network'
 import type { ComponentType } from 'react'
 import type { SqlJsStatic } from 'sql.js'
 import type { Services } from '../../mobile-app/src/services/services'
+import {
+  createInMemoryServer,
+  type InMemoryServer
+} from '../in-memory-server/inMemoryServer'
 import { createAppLifecycleStandIn } from './appLifecycleStandIn'
+import { createBillingStandIn, type IssueReceipt } from './billingStandIn'
 import { createBiometricsStandIn } from './biometricsStandIn'
 import { createClipboardStandIn } from './clipboardStandIn'
 import { type ClockSnapshot, createClockStandIn } from './clockStandIn'
@@ -15,6 +21,7 @@ import { createFilesStandIn } from './filesStandIn'
 import { createHapticsStandIn } from './hapticsStandIn'
 import { createKeystoreStandIn, type KeystoreSnapshot } from './keystoreStandIn'
 import { createLinksStandIn } from './linksStandIn'
+import { createNetworkStandIn } from './networkStandIn'
 import {
   type CameraPictureProps,
   createQrScannerStandIn
@@ -33,6 +40,11 @@ export interface SimulatedDeviceOptions extends DeviceInfoOptions {
   sqlJs: SqlJsStatic
   snapshot?: DeviceSnapshot
   CameraPicture?: ComponentType<CameraPictureProps>
+  /** Another device's server, to sync with it. The default is a new one on this device's clock. */
+  server?: InMemoryServer
+  /** Carries the requests instead of `server`. */
+  transport?: Transport
+  issueReceipt?: IssueReceipt
   /** Called whenever the database or the keystore may have changed. */
   onStorageChange?: () => void
 }
@@ -51,6 +63,11 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     onStorageChange
   )
   const deviceInfo = createDeviceInfoStandIn(options)
+  const billing = createBillingStandIn({
+    clock: clock.service,
+    platform: deviceInfo.service.platform,
+    issueReceipt: options.issueReceipt
+  })
   const files = createFilesStandIn()
   const haptics = createHapticsStandIn()
   const keystore = createKeystoreStandIn(
@@ -59,11 +76,14 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     onStorageChange
   )
   const links = createLinksStandIn()
+  const server = options.server ?? createInMemoryServer(clock.service.getTime)
+  const network = createNetworkStandIn(options.transport ?? server)
   const qrScanner = createQrScannerStandIn(CameraPicture)
   const screenCapture = createScreenCaptureStandIn()
 
   const services: Services = {
     appLifecycle: appLifecycle.service,
+    billing: billing.service,
     biometrics: biometrics.service,
     clipboard: clipboard.service,
     clock: clock.service,
@@ -74,6 +94,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     haptics: haptics.service,
     keystore: keystore.service,
     links: links.service,
+    network: network.service,
     qrScanner: qrScanner.service,
     screenCapture: screenCapture.service
   }
@@ -81,6 +102,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
   return {
     services,
     appLifecycle,
+    billing,
     biometrics,
     clipboard,
     clock,
@@ -90,8 +112,10 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     haptics,
     keystore,
     links,
+    network,
     qrScanner,
     screenCapture,
+    server,
     /** Discards what belongs to the app's process. Call it between unmounting the app and rendering it again. */
     endAppProcess() {
       biometrics.prompt.close()

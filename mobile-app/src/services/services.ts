@@ -2,7 +2,9 @@ import type { CryptoProvider } from '@sixfold/vault-core/crypto/cryptoProvider'
 import type { Clock } from '@sixfold/vault-core/platform/clock'
 import type { Database } from '@sixfold/vault-core/platform/database'
 import type { Keystore } from '@sixfold/vault-core/platform/keystore'
+import type { Network } from '@sixfold/vault-core/platform/network'
 import type { AppLifecycle } from './appLifecycle'
+import type { Billing } from './billing'
 import type { Biometrics } from './biometrics'
 import type { Clipboard } from './clipboard'
 import type { DeviceInfo } from './deviceInfo'
@@ -15,6 +17,7 @@ import type { ScreenCapture } from './screenCapture'
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface Services {
   appLifecycle: AppLifecycle
+  billing: Billing
   biometrics: Biometrics
   clipboard: Clipboard
   clock: Clock
@@ -26,6 +29,7 @@ export interface Services {
   haptics: Haptics
   keystore: Keystore
   links: Links
+  network: Network
   qrScanner: QrScanner
   screenCapture: ScreenCapture
 }

@@ -18,6 +18,7 @@ import type { VaultSession } from '@sixfold/vault-core/vault/VaultSession'
 import { createAuthenticationPrompt } from './authenticationPrompt'
 import { defineAppStore, useAppStore } from './defineStore'
 import { getDeviceStore, getVaultDevice } from './deviceStore'
+import { getPremiumStore } from './premiumStore'
 import { useAppScope, type SessionScope } from './scopes'
 
 export type UnlockMethod = 'password' | 'biometrics'
@@ -52,6 +53,7 @@ export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
     try {
       const { device, openDevice } = getDeviceStore(app).getState()
       const methods = await readUnlockMethods(device ?? (await openDevice()))
+      await getPremiumStore(app).getState().loadEntitlement()
       if (get().phase.name === 'unlocked') return
       set({
         phase: methods
