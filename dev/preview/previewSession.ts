@@ -2,6 +2,7 @@ import { flushSync } from 'react-dom'
 import initSqlJs from 'sql.js'
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url'
 import { createStore } from 'zustand/vanilla'
+import { webTransport } from '../../mobile-app/src/adapters/webTransport'
 import { seedVault } from '../sample-vault/seedVault'
 import {
   createSimulatedDevice,
@@ -12,6 +13,7 @@ import { browserCrypto } from './browserCrypto'
 import { CameraPicture } from './CameraPicture'
 import { previewOptions } from './previewOptions'
 import { openSnapshotStorage } from './snapshotStorage'
+import { requestStoreReceipt } from './storeReceipts'
 
 interface SessionState {
   device: SimulatedDevice | null
@@ -49,7 +51,12 @@ export async function createPreviewSession() {
       onStorageChange: scheduleSave,
       platform: previewOptions.platform,
       languageTags: [previewOptions.language ?? 'en-US'],
-      apiBaseUrl: window.location.origin
+      apiBaseUrl: window.location.origin,
+      // A scenario needs no backend: it keeps the in-memory server and its receipts.
+      ...(!previewOptions.scenario && {
+        transport: webTransport,
+        issueReceipt: requestStoreReceipt
+      })
     })
   }
 

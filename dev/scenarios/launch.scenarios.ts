@@ -1,3 +1,0 @@
-import type { Scenario } from './scenario'
-
-export const scenarios: Scenario[] = [{ name: 'launch-first', vault: 'none' }]
