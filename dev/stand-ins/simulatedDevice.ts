@@ -1,3 +1,4 @@
+import { base64 } from '@scure/base'
 import type { CryptoProvider } from '@sixfold/vault-core/crypto/cryptoProvider'
 import type { Transport } from '@sixfold/vault-core/platform/network'
 import type { ComponentType } from 'react'
@@ -63,10 +64,11 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     onStorageChange
   )
   const deviceInfo = createDeviceInfoStandIn(options)
+  const server = options.server ?? createInMemoryServer(clock.service.getTime)
   const billing = createBillingStandIn({
     clock: clock.service,
     platform: deviceInfo.service.platform,
-    issueReceipt: options.issueReceipt
+    issueReceipt: options.issueReceipt ?? server.issueReceipt
   })
   const files = createFilesStandIn()
   const haptics = createHapticsStandIn()
@@ -76,13 +78,13 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     onStorageChange
   )
   const links = createLinksStandIn()
-  const server = options.server ?? createInMemoryServer(clock.service.getTime)
   const network = createNetworkStandIn(options.transport ?? server)
   const qrScanner = createQrScannerStandIn(CameraPicture)
   const screenCapture = createScreenCaptureStandIn()
 
   const services: Services = {
     appLifecycle: appLifecycle.service,
+    base64,
     billing: billing.service,
     biometrics: biometrics.service,
     clipboard: clipboard.service,

@@ -25,6 +25,10 @@ export function createServices(): Services {
   const { platform } = deviceInfoAdapter
   return {
     appLifecycle: appLifecycleAdapter,
+    base64: {
+      encode: (bytes) => base64.fromByteArray(bytes),
+      decode: (text) => base64.toByteArray(text)
+    },
     billing: createBillingAdapter(iap),
     biometrics: biometricsAdapter,
     clipboard: clipboardAdapter,

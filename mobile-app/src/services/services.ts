@@ -1,4 +1,5 @@
 import type { CryptoProvider } from '@sixfold/vault-core/crypto/cryptoProvider'
+import type { Base64Codec } from '@sixfold/vault-core/platform/base64'
 import type { Clock } from '@sixfold/vault-core/platform/clock'
 import type { Database } from '@sixfold/vault-core/platform/database'
 import type { Keystore } from '@sixfold/vault-core/platform/keystore'
@@ -17,6 +18,7 @@ import type { ScreenCapture } from './screenCapture'
 /** Everything that the app needs from the device. The entry point supplies it. */
 export interface Services {
   appLifecycle: AppLifecycle
+  base64: Base64Codec
   billing: Billing
   biometrics: Biometrics
   clipboard: Clipboard
