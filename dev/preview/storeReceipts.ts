@@ -1,17 +1,15 @@
 import { z } from 'zod'
-import {
-  issueSimulatedReceipt,
-  type IssueReceipt
-} from '../stand-ins/billingStandIn'
+import type { IssueReceipt } from '../stand-ins/billingStandIn'
 
 const responseSchema = z.object({ receipt: z.string() })
 
-/** Asks the store mocks for a receipt that the real server verifies. `npm run preview` runs without either. */
+/** Asks the store mocks for a receipt that the real server verifies. */
 export const requestStoreReceipt: IssueReceipt = async (request) => {
   const response = await fetch('/receipts', {
     method: 'POST',
     body: JSON.stringify(request)
   })
-  if (!response.ok) return issueSimulatedReceipt(request)
+  // `npm run preview` starts neither the mocks nor the server, so the purchase stays unverified.
+  if (!response.ok) return `unverifiable-${request.expiresAt}`
   return responseSchema.parse(await response.json()).receipt
 }

@@ -24,7 +24,7 @@ export type IssueReceipt = (request: {
   store: StoreName
   productId: ProductId
   expiresAt: string
-}) => Promise<string>
+}) => string | Promise<string>
 
 interface BillingState {
   outcome: PurchaseOutcome
@@ -34,18 +34,14 @@ interface BillingState {
   callCount: number
 }
 
-/** A receipt that only the in-memory server accepts. */
-export const issueSimulatedReceipt: IssueReceipt = async ({ expiresAt }) =>
-  `simulated:${Date.parse(expiresAt)}:${Math.random().toString(36).slice(2)}`
-
 export function createBillingStandIn({
   clock,
   platform,
-  issueReceipt = issueSimulatedReceipt
+  issueReceipt
 }: {
   clock: Clock
   platform: 'ios' | 'android'
-  issueReceipt?: IssueReceipt
+  issueReceipt: IssueReceipt
 }) {
   const storeName = platform === 'ios' ? 'appStore' : 'googlePlay'
   const listeners = new Set<(purchase: Purchase) => void>()

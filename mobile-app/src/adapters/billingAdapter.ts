@@ -32,7 +32,7 @@ export function createBillingAdapter(iap: IapLibrary): Billing {
   } | null = null
   let hasListeners = false
 
-  /** `initConnection` does nothing while connected, and reconnects after Google Play's service has stopped. */
+  /** Runs before every call, because Google Play's service can disconnect and the library does not reconnect. */
   async function connectToStore(): Promise<void> {
     if (!hasListeners) {
       iap.purchaseUpdatedListener(handleTransaction)

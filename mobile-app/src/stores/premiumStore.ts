@@ -20,32 +20,28 @@ interface PremiumState {
   ): Promise<void>
 }
 
-export const getPremiumStore = defineAppStore<PremiumState>((app) => (set) => {
-  async function loadEntitlement(): Promise<void> {
+export const getPremiumStore = defineAppStore<PremiumState>((app) => (set) => ({
+  entitlement: ENTITLEMENT.defaultValue,
+
+  async loadEntitlement() {
     const { connection } = getVaultDevice(app)
     set({ entitlement: await readDeviceDocument(connection, ENTITLEMENT) })
-  }
-  void loadEntitlement()
+  },
 
-  return {
-    entitlement: ENTITLEMENT.defaultValue,
-    loadEntitlement,
-
-    async updateEntitlement(update) {
-      const { connection } = getVaultDevice(app)
-      const entitlement = await connection.runWriteTransaction(
-        async (transaction) => {
-          const updated = update(
-            await readDeviceDocument(transaction, ENTITLEMENT)
-          )
-          await writeDeviceDocument(transaction, ENTITLEMENT, updated)
-          return updated
-        }
-      )
-      set({ entitlement })
-    }
+  async updateEntitlement(update) {
+    const { connection } = getVaultDevice(app)
+    const entitlement = await connection.runWriteTransaction(
+      async (transaction) => {
+        const updated = update(
+          await readDeviceDocument(transaction, ENTITLEMENT)
+        )
+        await writeDeviceDocument(transaction, ENTITLEMENT, updated)
+        return updated
+      }
+    )
+    set({ entitlement })
   }
-})
+}))
 
 export function getEntitlement(app: AppScope): Entitlement {
   return getPremiumStore(app).getState().entitlement

@@ -47,6 +47,11 @@ export const ENTITLEMENT = defineDocument<Entitlement>('entitlement', {
   checkedAt: null
 })
 
+/** The server's answer. `ended` is an expiry or a refund, and `unknown` any failure to get an answer. */
+export type Verdict =
+  | { status: 'active'; expiresAt: number }
+  | { status: 'ended' | 'invalid' | 'unknown' }
+
 export type PremiumStatus = 'free' | 'premium' | 'lapsed'
 
 export function isGrantActive(
@@ -91,12 +96,47 @@ export function recordPurchase(
   }
 }
 
-/** `expiresAt` is the server's definite answer, which is null without premium. */
-export function updateGrant(
-  grant: Grant | null,
-  expiresAt: number | null
-): Grant | null {
-  if (expiresAt !== null) return { expiresAt, hasEnded: false }
+export function applyPurchaseVerdict(
+  entitlement: Entitlement,
+  { receipt, verdict, now }: { receipt: string; verdict: Verdict; now: number }
+): Entitlement {
+  const { purchase, purchaseGrant, accountGrant } = entitlement
+  if (purchase?.receipt !== receipt || verdict.status === 'unknown')
+    return entitlement
+  // Only an expiry or a refund ends a subscription that the server has accepted before.
+  if (verdict.status === 'invalid' && purchase.isVerified)
+    return { ...entitlement, checkedAt: now }
+
+  const isSameSubscription =
+    accountGrant?.expiresAt === purchaseGrant?.expiresAt
+  return {
+    ...entitlement,
+    purchase: { ...purchase, isVerified: true },
+    purchaseGrant: updateGrant(purchaseGrant, verdict),
+    // A device that has signed out would otherwise keep a refunded subscription through its account grant.
+    accountGrant:
+      accountGrant && isSameSubscription
+        ? updateGrant(accountGrant, verdict)
+        : accountGrant,
+    checkedAt: now
+  }
+}
+
+export function applyAccountVerdict(
+  entitlement: Entitlement,
+  { verdict, now }: { verdict: Verdict; now: number }
+): Entitlement {
+  if (verdict.status === 'unknown') return entitlement
+  return {
+    ...entitlement,
+    accountGrant: updateGrant(entitlement.accountGrant, verdict),
+    checkedAt: now
+  }
+}
+
+function updateGrant(grant: Grant | null, verdict: Verdict): Grant | null {
+  if (verdict.status === 'active')
+    return { expiresAt: verdict.expiresAt, hasEnded: false }
   return grant && { ...grant, hasEnded: true }
 }
 
