@@ -1,0 +1,40 @@
+import { StyleSheet, Text as NativeText } from 'react-native'
+import { Text } from '../../components/Text'
+import { useTheme } from '../../theme'
+
+const MAX_LARGE_TEXT_LENGTH = 48
+const CHARACTER_RUN_PATTERN = /\d+|[a-z]+|[^a-z\d]+/gi
+
+/** Digits and symbols are coloured, so that 0 and O, or 1 and l, are told apart. */
+export function PasswordText({ password }: { password: string }) {
+  const { colors } = useTheme()
+
+  function getRunColor(run: string): string {
+    if (/\d/.test(run)) return colors.primary
+    return /[a-z]/i.test(run) ? colors.text : colors.warning
+  }
+
+  return (
+    <Text
+      variant="mono"
+      aria-label={password}
+      // Android's default strategy may add a hyphen or break early.
+      textBreakStrategy="simple"
+      style={[
+        styles.text,
+        password.length <= MAX_LARGE_TEXT_LENGTH && styles.large
+      ]}
+    >
+      {password.match(CHARACTER_RUN_PATTERN)?.map((run, index) => (
+        <NativeText key={index} style={{ color: getRunColor(run) }}>
+          {run}
+        </NativeText>
+      ))}
+    </Text>
+  )
+}
+
+const styles = StyleSheet.create({
+  text: { writingDirection: 'ltr' },
+  large: { fontSize: 21, lineHeight: 28 }
+})

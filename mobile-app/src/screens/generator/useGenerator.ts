@@ -1,0 +1,69 @@
+import { generatePassphrase } from '@sixfold/vault-core/passwords/generatePassphrase'
+import { generatePassword } from '@sixfold/vault-core/passwords/generatePassword'
+import {
+  GENERATOR_OPTIONS,
+  type GeneratedPassword,
+  type GeneratorOptions
+} from '@sixfold/vault-core/passwords/generatorOptions'
+import type { VaultSession } from '@sixfold/vault-core/vault/VaultSession'
+import { useEffect, useRef, useState } from 'react'
+import { reportError } from '../../components/reportError'
+
+/** A slider reports every step of a drag. */
+const SAVE_DELAY_MS = 300
+
+export interface PasswordGenerator {
+  options: GeneratorOptions
+  /** Null until the first result. */
+  result: GeneratedPassword | null
+  changeOptions: (patch: Partial<GeneratorOptions>) => void
+  regenerate: () => void
+}
+
+/** Generates a password for each change of the options, which the vault remembers. */
+export function useGenerator(session: VaultSession): PasswordGenerator {
+  const [options, setOptions] = useState(() =>
+    session.getDocument(GENERATOR_OPTIONS)
+  )
+  const [result, setResult] = useState<GeneratedPassword | null>(null)
+  const saveTimer = useRef<ReturnType<typeof setTimeout>>(undefined)
+
+  useEffect(() => {
+    let isCurrent = true
+    generateForMode(session, options).then(
+      (generated) => isCurrent && setResult(generated),
+      reportError
+    )
+    return () => {
+      isCurrent = false
+    }
+  }, [session, options])
+
+  function changeOptions(patch: Partial<GeneratorOptions>): void {
+    const changedOptions = { ...options, ...patch }
+    setOptions(changedOptions)
+    clearTimeout(saveTimer.current)
+    saveTimer.current = setTimeout(() => {
+      session
+        .updateDocument(GENERATOR_OPTIONS, () => changedOptions)
+        .catch(reportError)
+    }, SAVE_DELAY_MS)
+  }
+
+  return {
+    options,
+    result,
+    changeOptions,
+    // A new object runs the effect again.
+    regenerate: () => setOptions({ ...options })
+  }
+}
+
+async function generateForMode(
+  { device }: VaultSession,
+  options: GeneratorOptions
+): Promise<GeneratedPassword> {
+  return options.mode === 'password'
+    ? generatePassword(device.crypto, options)
+    : generatePassphrase(device.crypto, options)
+}
