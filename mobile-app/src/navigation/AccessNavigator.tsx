@@ -1,5 +1,6 @@
 import { useState } from 'react'
 import { SheetHost } from '../components/SheetHost'
+import { RestoreFirstVaultScreen } from '../screens/backup/RestoreFirstVaultScreen'
 import { ChooseProtectionScreen } from '../screens/onboarding/ChooseProtectionScreen'
 import { CreatePasswordScreen } from '../screens/onboarding/CreatePasswordScreen'
 import { ExistingVaultScreen } from '../screens/onboarding/ExistingVaultScreen'
@@ -10,11 +11,14 @@ import {
   createPendingContent,
   PendingContentContext
 } from '../stores/pendingContent'
+import type { AccessRouteParams } from './accessNavigation'
+import type { RouteComponents } from './routeComponents'
 import { RouteStack } from './RouteStack'
 
-const accessRoutes = {
+const accessRoutes: RouteComponents<AccessRouteParams> = {
   Welcome: WelcomeScreen,
   ExistingVault: ExistingVaultScreen,
+  RestoreFirstVault: RestoreFirstVaultScreen,
   ChooseProtection: ChooseProtectionScreen,
   CreatePassword: CreatePasswordScreen,
   Unlock: UnlockScreen,

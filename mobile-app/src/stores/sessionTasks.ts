@@ -1,10 +1,14 @@
 import { resetThrottle } from '@sixfold/vault-core/unlock/throttle'
 import { purgeExpiredItems } from '@sixfold/vault-core/vault/itemOperations'
+import { startBreachMonitor } from './breachStore'
 import { getDraftStore } from './draftStore'
+import { watchPurchases } from './purchases'
 import type { SessionScope } from './scopes'
 
 /** The work that follows each unlock, once the first screen has rendered. */
 export async function startSessionTasks(scope: SessionScope): Promise<void> {
+  watchPurchases(scope)
+  startBreachMonitor(scope)
   await getDraftStore(scope).getState().clearSavedDrafts()
   // A password unlock has reset it already. A biometric unlock has not.
   await resetThrottle(scope.session.device)
