@@ -19,6 +19,8 @@ import {
 const MARKER_PREFIX = 'marker.'
 
 const getKeyService = (slot: KeystoreSlot) => `key.${slot.id}`
+const getMarkerService = (slot: KeystoreSlot) =>
+  MARKER_PREFIX + getKeyService(slot)
 
 /** Rethrows an error that is not about authentication. */
 function getAuthenticationFailure(error: unknown): AuthenticationFailure {
@@ -35,18 +37,17 @@ export function createIosKeystore(keychain: KeychainLibrary): Keystore {
   }
 
   async function writeKey(slot: KeystoreSlot, key: Uint8Array) {
-    const service = getKeyService(slot)
     const options = {
       accessGroup: APP_GROUP,
       accessible: keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY
     }
     await keychain.setGenericPassword(ACCOUNT_NAME, slot.policy, {
       ...options,
-      service: MARKER_PREFIX + service
+      service: getMarkerService(slot)
     })
     await keychain.setGenericPassword(ACCOUNT_NAME, base64.encode(key), {
       ...options,
-      service,
+      service: getKeyService(slot),
       accessControl: accessControls[slot.policy]
     })
   }
@@ -77,7 +78,7 @@ export function createIosKeystore(keychain: KeychainLibrary): Keystore {
   }
 
   const deleteKey = (slot: KeystoreSlot) =>
-    deleteService(MARKER_PREFIX + getKeyService(slot))
+    deleteService(getMarkerService(slot))
 
   return {
     ...createKeychainSecrets(keychain),
@@ -85,6 +86,10 @@ export function createIosKeystore(keychain: KeychainLibrary): Keystore {
     deleteKey,
 
     async storeKey(slot, key, prompt) {
+      const services = await listUnprotectedServices(keychain)
+      if (services.includes(getMarkerService(slot))) {
+        throw new Error(`slot.id ${slot.id} already holds a key`)
+      }
       try {
         await writeKey(slot, key)
       } catch (error) {

@@ -78,6 +78,15 @@ describe('on iOS', () => {
     expect(items.size).toBe(0)
   })
 
+  it('refuses to overwrite a slot', async () => {
+    const { keystore } = setUpKeystore()
+    await keystore.storeKey(slot, key, prompt)
+
+    await expect(keystore.storeKey(slot, key, prompt)).rejects.toThrow(
+      'already holds a key'
+    )
+  })
+
   it('reports an absent key as missing', async () => {
     expect(await setUpKeystore().keystore.readKey(slot, prompt)).toEqual({
       status: 'missing'
