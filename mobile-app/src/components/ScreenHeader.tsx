@@ -1,5 +1,5 @@
 import { useLingui } from '@lingui/react/macro'
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { sizes, spacing } from '../theme'
 import { IconButton } from './IconButton'
@@ -21,9 +21,11 @@ export function ScreenHeader({
   trailing
 }: ScreenHeaderProps) {
   const { t } = useLingui()
+  // Both sides start from the same width, which centres the title.
+  const [trailingWidth, setTrailingWidth] = useState(sizes.touchTarget)
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.leadingSide, { width: trailingWidth }]}>
         {onBack && (
           <IconButton
             icon="chevron-left"
@@ -48,7 +50,14 @@ export function ScreenHeader({
           {title}
         </Text>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={styles.trailingSide}>
+        <View
+          style={styles.trailing}
+          onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
+        >
+          {trailing}
+        </View>
+      </View>
     </View>
   )
 }
@@ -60,7 +69,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm
   },
-  side: { flexGrow: 1, minWidth: sizes.touchTarget, flexDirection: 'row' },
-  trailing: { justifyContent: 'flex-end' },
+  leadingSide: { flexGrow: 1, flexDirection: 'row' },
+  trailingSide: { flexGrow: 1, alignItems: 'flex-end' },
+  trailing: { minWidth: sizes.touchTarget, flexDirection: 'row' },
   title: { flexShrink: 1 }
 })

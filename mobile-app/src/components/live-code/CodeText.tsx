@@ -38,7 +38,7 @@ export function CodeText({
       {groups.map((group, index) => (
         <Fragment key={index}>
           {index > 0 && (
-            <NativeText style={{ fontSize: fontSize / 2 }}>
+            <NativeText style={{ letterSpacing: -0.28 * fontSize }}>
               {NO_BREAK_SPACE}
             </NativeText>
           )}

@@ -120,7 +120,7 @@ export function ScanCodeScreen() {
           <>
             <Text variant="header" isCentered>{t`Point at the code`}</Text>
             <Text color="textMuted" isCentered>
-              {t`A website shows it when you turn on two-factor sign-in.`}
+              {t`You’ll find it in the website’s security settings.`}
             </Text>
           </>
         )}
@@ -155,7 +155,7 @@ function useCameraPermission(
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.xxl },
+  content: { justifyContent: 'center', gap: spacing.xl },
   message: {
     minHeight: 88,
     width: '100%',

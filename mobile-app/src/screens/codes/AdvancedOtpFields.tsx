@@ -4,13 +4,12 @@ import { useState } from 'react'
 import { useController, useFormState } from 'react-hook-form'
 import { StyleSheet, View } from 'react-native'
 import { Card } from '../../components/Card'
-import { FormTextField } from '../../components/FormField'
 import { ListRow } from '../../components/ListRow'
 import { PickerRow } from '../../components/PickerRow'
 import { SegmentedControl } from '../../components/SegmentedControl'
 import { Text } from '../../components/Text'
 import { spacing } from '../../theme'
-import { formatOtpFormError } from './formatOtpFormError'
+import { NumberRow } from './NumberRow'
 import { formatAlgorithm } from './otpLabels'
 import type { OtpForm } from './useOtpForm'
 
@@ -85,16 +84,7 @@ export function AdvancedOtpFields({ form: { control } }: { form: OtpForm }) {
         />
       )}
       {hasParameters && (
-        <View style={styles.numberCell}>
-          <FormTextField
-            key={numberField.name}
-            {...numberField}
-            control={control}
-            formatError={formatOtpFormError}
-            keyboardType="number-pad"
-            returnKeyType="done"
-          />
-        </View>
+        <NumberRow key={numberField.name} control={control} {...numberField} />
       )}
     </Card>
   )
@@ -105,10 +95,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm
-  },
-  numberCell: {
-    paddingHorizontal: 14,
-    paddingTop: spacing.md,
-    paddingBottom: 14
   }
 })

@@ -58,14 +58,26 @@ export const CodeRow = memo(function CodeRow({ entry, onOpen }: CodeRowProps) {
         <ItemIcon name={title} />
         <View style={styles.text}>
           <View style={styles.names}>
-            <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
+            <Text
+              variant="bodyStrong"
+              numberOfLines={1}
+              style={[
+                styles.title,
+                subtitle !== '' && styles.titleBeforeSubtitle
+              ]}
+            >
               {title}
-              {subtitle ? (
-                <Text variant="caption" color="textMuted">
-                  {`  ${subtitle}`}
-                </Text>
-              ) : null}
             </Text>
+            {subtitle ? (
+              <Text
+                variant="caption"
+                color="textMuted"
+                numberOfLines={1}
+                style={styles.subtitle}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
             {entry.pinned && <Icon name="pin" size={15} />}
           </View>
           <View style={styles.code}>
@@ -120,8 +132,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressed: { opacity: opacities.pressed },
   text: { flex: 1, marginStart: spacing.md, marginEnd: spacing.xs },
-  names: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  names: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   title: { flexShrink: 1 },
+  titleBeforeSubtitle: { flexShrink: 0, maxWidth: '65%' },
+  subtitle: { flexShrink: 1, marginTop: 1 },
   code: {
     flexDirection: 'row',
     flexWrap: 'wrap',

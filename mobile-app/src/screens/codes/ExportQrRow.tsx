@@ -36,7 +36,9 @@ export function ExportQrRow({ entry }: { entry: OtpEntry }) {
         message={t`Scan this with another authenticator to get the same codes there.`}
         onClose={close}
       >
-        <QrCode value={formatOtpUri(entry)} label={t`QR code for ${title}`} />
+        {isOpen && (
+          <QrCode value={formatOtpUri(entry)} label={t`QR code for ${title}`} />
+        )}
         <Banner
           tone="warning"
           message={t`Anyone who scans or photographs this can generate your codes.`}

@@ -36,7 +36,7 @@ export function SearchResults({ query, onClear }: SearchResultsProps) {
           icon="magnify"
           tone="neutral"
           title={t`No matches`}
-          message={t`Try the name of a service, an account or a tag.`}
+          message={t`Search by service, account or tag.`}
         >
           <Button variant="text" label={t`Show everything`} onPress={onClear} />
         </EmptyState>

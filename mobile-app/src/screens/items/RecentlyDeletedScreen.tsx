@@ -186,7 +186,7 @@ function PurgeSheet({
           ? t`Erase ${title}?`
           : plural(itemCount, { one: 'Erase # item?', other: 'Erase # items?' })
       }
-      message={t`This can’t be undone. Earlier versions are erased too.`}
+      message={t`This also erases the history of earlier versions, and it can’t be undone.`}
       confirmLabel={t`Erase for good`}
       isLoading={isPurging}
       onConfirm={purgeItems}
