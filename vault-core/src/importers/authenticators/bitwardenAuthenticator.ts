@@ -19,6 +19,7 @@ const itemSchema = z.object({
 
 /** Anything more than a code makes it the password manager's export, whose logins must not be dropped. */
 const codesOnlySchema = z.object({
+  encrypted: z.literal(false),
   items: z.array(
     z.object({
       type: z.literal(1),
@@ -30,7 +31,6 @@ const codesOnlySchema = z.object({
 export const bitwardenAuthenticatorImporter: Importer = {
   source: 'bitwardenAuthenticator',
   matchesFile: ({ json }) =>
-    hasKeys(json, 'encrypted', 'items') &&
     !hasKeys(json, 'folders') &&
     !hasKeys(json, 'collections') &&
     codesOnlySchema.safeParse(json).success,

@@ -10,7 +10,8 @@ export interface CsvHeader {
   bodyOffset: number
 }
 
-const DELIMITERS = [',', ';', '\t', '|']
+// A space after each delimiter of the header shows that the rows have one too, and that it is not part of a password.
+const DELIMITERS = [', ', '; ', ',', ';', '\t', '|']
 const MAX_PREAMBLE_LENGTH = 8192
 const MAX_PREAMBLE_LINES = 20
 const MAX_QUOTE_ERRORS = 100
