@@ -1,15 +1,18 @@
 import { useLingui } from '@lingui/react/macro'
+import { isMigrationUri } from '@sixfold/vault-core/importers/authenticators/googleMigrationSchema'
 import type { OtpAccount } from '@sixfold/vault-core/otp/otpAccount'
 import { useState } from 'react'
 import { useAsyncAction } from '../../components/useAsyncAction'
 import { getLinkStore } from '../../stores/linkStore'
 import { useSessionScope } from '../../stores/scopes'
+import { useOpenTransferCode } from '../import/useOpenTransferCode'
 import { readAccountUri, type UriSource } from './readAccountUri'
 
 /** Reads an account from scanned text, a photo or the clipboard. `errorMessage` explains the latest failure. */
 export function useAccountSources(onAccount: (account: OtpAccount) => void) {
   const { t } = useLingui()
   const { app, services, session } = useSessionScope()
+  const openTransferCode = useOpenTransferCode()
   const [errorMessage, setErrorMessage] = useState<string | null>(null)
 
   function showError(message: string) {
@@ -18,6 +21,7 @@ export function useAccountSources(onAccount: (account: OtpAccount) => void) {
   }
 
   function readText(text: string, source: UriSource) {
+    if (isMigrationUri(text)) return openTransferCode(text)
     const result = readAccountUri(text, source)
     if (result.status === 'invalid') return showError(result.message)
     setErrorMessage(null)

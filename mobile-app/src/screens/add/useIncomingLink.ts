@@ -1,9 +1,12 @@
+import { isMigrationUri } from '@sixfold/vault-core/importers/authenticators/googleMigrationSchema'
 import { useEffect } from 'react'
 import { showToast } from '../../components/Toast'
 import { useVaultNavigation } from '../../navigation/vaultNavigation'
 import { useAppStore } from '../../stores/defineStore'
 import { getLinkStore } from '../../stores/linkStore'
 import { useSessionScope } from '../../stores/scopes'
+import { useOpenTransferCode } from '../import/useOpenTransferCode'
+import { useOpenPickedFile } from '../import/usePickedFile'
 import { getPrefillStore } from './addFlow'
 import { readAccountUri } from './readAccountUri'
 
@@ -12,14 +15,17 @@ export function useIncomingLink(): void {
   const navigation = useVaultNavigation()
   const scope = useSessionScope()
   const pendingUrl = useAppStore(getLinkStore, (state) => state.pendingUrl)
+  const openTransferCode = useOpenTransferCode()
+  useOpenPickedFile()
 
   useEffect(() => {
     // A link that arrives with an overdue auto-lock waits for the next session.
     if (pendingUrl === null || scope.session.isLocked) return
     getLinkStore(scope.app).getState().clearPendingUrl()
+    if (isMigrationUri(pendingUrl)) return openTransferCode(pendingUrl)
     const result = readAccountUri(pendingUrl, 'link')
     if (result.status === 'invalid') return showToast(result.message, 'error')
     getPrefillStore(scope).setState({ account: result.account })
     navigation.push('AddCode', { isPrefilled: true })
-  }, [navigation, pendingUrl, scope])
+  }, [navigation, openTransferCode, pendingUrl, scope])
 }

@@ -24,6 +24,12 @@ export function NoCodes() {
         onPress={() => navigation.navigate('ScanCode')}
       />
       <Button
+        variant="secondary"
+        icon="tray-arrow-down"
+        label={t`Import`}
+        onPress={() => navigation.navigate('Import')}
+      />
+      <Button
         variant="text"
         label={t`Enter a setup key`}
         onPress={() => navigation.navigate('AddCode')}

@@ -1,0 +1,24 @@
+import type { Backup } from '@sixfold/vault-core/backup/backupFile'
+import { useState } from 'react'
+import { useVaultNavigation } from '../../navigation/vaultNavigation'
+import { useChooseFile, usePickedFile } from '../import/usePickedFile'
+import { OpenBackup } from './OpenBackup'
+import { RestorePreview } from './RestorePreview'
+
+/** Restores into the open vault. */
+export function RestoreBackupScreen() {
+  const navigation = useVaultNavigation()
+  const file = usePickedFile()
+  const [chooseFile] = useChooseFile('restore')
+  const [backup, setBackup] = useState<Backup | null>(null)
+
+  if (backup) return <RestorePreview file={file} backup={backup} />
+  return (
+    <OpenBackup
+      file={file}
+      onOpen={setBackup}
+      onChooseFile={chooseFile}
+      onBack={navigation.goBack}
+    />
+  )
+}

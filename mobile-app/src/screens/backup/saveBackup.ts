@@ -1,0 +1,36 @@
+import {
+  BACKUP_STATUS,
+  createBackupStatus
+} from '@sixfold/vault-core/backup/backupStatus'
+import type { SessionScope } from '../../stores/scopes'
+import { createFileName } from './backupLabels'
+
+/** Resolves to the file's name once it is verified and saved, or to null when the user cancels. */
+export async function saveBackup(
+  { services, session }: SessionScope,
+  passphrase: string
+): Promise<string | null> {
+  const { createBackupFile } =
+    await import('@sixfold/vault-core/backup/backupFile')
+  const backup = {
+    createdAt: services.clock.getTime(),
+    records: session.listRecords()
+  }
+  const { bytes, verify } = await createBackupFile(
+    services.crypto,
+    backup,
+    passphrase
+  )
+  if (session.isLocked) return null
+
+  const name = createFileName('backup', backup.createdAt, 'sixfold')
+  const outcome = await services.files.saveFile({
+    name,
+    mimeType: 'application/octet-stream',
+    bytes,
+    verify
+  })
+  if (outcome === 'cancelled') return null
+  await session.updateDocument(BACKUP_STATUS, () => createBackupStatus(backup))
+  return name
+}
