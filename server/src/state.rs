@@ -30,12 +30,12 @@ impl AppState {
             keys: AuthKeys::new(&config.auth_secret)?,
             mailer: Mailer::new(config)?,
             stores: Stores::new(config)?,
-            breach_dataset: BreachDataset::open(&config.get_breach_dataset_path())?,
+            breach_dataset: BreachDataset::open(&config.breach_dataset_path)?,
             database: Database::new(config)?,
             notification_hub: NotificationHub::default(),
             transfer_budget: TransferBudget::default(),
             trusted_proxies: config.trusted_proxies.clone(),
-            requests_per_ip_per_hour: config.requests_per_ip_per_hour.get().into(),
+            requests_per_ip_per_hour: config.requests_per_ip_per_hour.into(),
             shutdown: CancellationToken::new(),
         })
     }

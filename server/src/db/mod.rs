@@ -60,15 +60,15 @@ pub struct Database {
 impl Database {
     pub fn new(config: &Config) -> anyhow::Result<Self> {
         let url = add_default_parameters(&config.database_url)?;
-        let pool_size = config.database_pool_size.get();
+        let pool_size = config.database_pool_size;
         let pool = Pool::builder()
-            .max_size(pool_size)
+            .max_size(pool_size.into())
             .min_idle(Some(0))
             .connection_timeout(CHECKOUT_TIMEOUT)
             .build_unchecked(TrackedConnectionManager(ConnectionManager::new(
                 url.expose_secret(),
             )));
-        let permits = Arc::new(Semaphore::new(pool_size as usize));
+        let permits = Arc::new(Semaphore::new(pool_size.into()));
         Ok(Self { url, pool, permits })
     }
 

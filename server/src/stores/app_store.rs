@@ -5,6 +5,7 @@ use app_store_server_library::models::app_store_environment::Environment;
 use app_store_server_library::models::last_transactions_item::LastTransactionsItem;
 use app_store_server_library::models::status::Status;
 use app_store_server_library::signed_data_verifier::SignedDataVerifier;
+use jsonwebtoken::{Algorithm, EncodingKey, Header};
 use url::Url;
 
 use super::{
@@ -49,8 +50,10 @@ impl AppStore {
             "APP_STORE_PRIVATE_KEY_PATH",
             &config.app_store_private_key_path,
         )?;
-        jsonwebtoken::EncodingKey::from_ec_pem(&private_key)
-            .context("APP_STORE_PRIVATE_KEY_PATH must be a PKCS #8 PEM key")?;
+        // The client would not parse the key until its first request.
+        EncodingKey::from_ec_pem(&private_key)
+            .and_then(|key| jsonwebtoken::encode(&Header::new(Algorithm::ES256), &(), &key))
+            .context("APP_STORE_PRIVATE_KEY_PATH must be a P-256 key in PKCS #8 PEM")?;
 
         let verifier = SignedDataVerifier::new(
             vec![root_certificate],

@@ -33,14 +33,14 @@ pub enum StoreName {
 
 /// A namespace of transaction ids. App Review purchases in the sandbox, even in a release build.
 #[derive(Clone, Copy)]
-pub enum Store {
+pub enum StoreKind {
     AppStore,
     AppStoreSandbox,
     GooglePlay,
 }
 
 pub struct SubscriptionId {
-    pub store: Store,
+    pub store: StoreKind,
     /// The App Store's original transaction id, or the Google Play purchase token.
     pub transaction_id: String,
 }
@@ -75,14 +75,14 @@ impl Stores {
     pub fn parse_receipt(&self, store_name: StoreName, receipt: &str) -> ApiResult<SubscriptionId> {
         let (store, transaction_id) = match store_name {
             StoreName::AppStore => match self.app_store.verify_transaction(receipt) {
-                Ok(transaction_id) => (Store::AppStore, transaction_id),
+                Ok(transaction_id) => (StoreKind::AppStore, transaction_id),
                 Err(_) => (
-                    Store::AppStoreSandbox,
+                    StoreKind::AppStoreSandbox,
                     self.app_store_sandbox.verify_transaction(receipt)?,
                 ),
             },
             StoreName::GooglePlay => (
-                Store::GooglePlay,
+                StoreKind::GooglePlay,
                 google_play::parse_purchase_token(receipt)?,
             ),
         };
@@ -95,9 +95,9 @@ impl Stores {
     pub async fn fetch_subscription(&self, id: SubscriptionId) -> ApiResult<Subscription> {
         let request = async {
             match id.store {
-                Store::AppStore => self.app_store.fetch_subscription(id).await,
-                Store::AppStoreSandbox => self.app_store_sandbox.fetch_subscription(id).await,
-                Store::GooglePlay => self.google_play.fetch_subscription(id).await,
+                StoreKind::AppStore => self.app_store.fetch_subscription(id).await,
+                StoreKind::AppStoreSandbox => self.app_store_sandbox.fetch_subscription(id).await,
+                StoreKind::GooglePlay => self.google_play.fetch_subscription(id).await,
             }
         };
         tokio::time::timeout(FETCH_TIMEOUT, request)
@@ -106,7 +106,7 @@ impl Stores {
     }
 }
 
-impl Store {
+impl StoreKind {
     pub fn as_str(self) -> &'static str {
         match self {
             Self::AppStore => "app_store",
@@ -116,7 +116,7 @@ impl Store {
     }
 }
 
-impl FromStr for Store {
+impl FromStr for StoreKind {
     type Err = ApiError;
 
     fn from_str(name: &str) -> ApiResult<Self> {
