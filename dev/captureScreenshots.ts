@@ -8,7 +8,6 @@ import type { ScenarioSummary } from './scenarios/scenario'
 
 const PHONE_SIZE = { width: 390, height: 844 }
 const THEMES = ['dark', 'light'] as const
-const OWN_PREVIEW_PORT = 5193
 const LOAD_TIMEOUT_MS = 90_000
 /** Lets transitions and lazily loaded icons finish. */
 const SETTLE_DELAY_MS = 500
@@ -31,7 +30,9 @@ async function startPreview() {
   if (options.url) return { url: options.url, stop: async () => {} }
   const { createServer } = await import('vite')
   const server = await createServer({
-    server: { port: OWN_PREVIEW_PORT, strictPort: false }
+    // A free port and a separate cache leave a running preview undisturbed.
+    cacheDir: path.resolve('node_modules/.vite-screenshots'),
+    server: { port: 0 }
   })
   await server.listen()
   return { url: server.resolvedUrls!.local[0]!, stop: () => server.close() }
