@@ -1,8 +1,10 @@
+import { BACKUP_STATUS } from '@sixfold/vault-core/backup/backupStatus'
 import {
   createLoginContent,
   createNoteContent
 } from '@sixfold/vault-core/vault/itemContent'
 import { buildOtpItem, SAMPLE_ITEMS } from '../sample-vault/sampleItems'
+import type { VaultSeed } from '../sample-vault/seedVault'
 import { type Scenario, SCENARIO_TIME } from './scenario'
 import type { ScenarioSteps } from './scenarioSteps'
 
@@ -45,7 +47,12 @@ async function openEditForm({ press }: ScenarioSteps) {
   await press('Edit')
 }
 
-export const scenarios: Scenario[] = [
+const snoozeBackupReminder: VaultSeed['edit'] = (session) =>
+  session.updateDocument(BACKUP_STATUS, () => ({
+    reminderDismissedAt: SCENARIO_TIME
+  }))
+
+const codeScenarios: (Scenario & { vault?: VaultSeed })[] = [
   { name: 'codes-list' },
   { name: 'codes-empty', vault: { items: [] } },
   {
@@ -114,3 +121,8 @@ export const scenarios: Scenario[] = [
     }
   }
 ]
+
+export const scenarios: Scenario[] = codeScenarios.map((scenario) => ({
+  ...scenario,
+  vault: { edit: snoozeBackupReminder, ...scenario.vault }
+}))

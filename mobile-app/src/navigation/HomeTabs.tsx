@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../components/Icon'
 import { useIncomingLink } from '../screens/add/useIncomingLink'
 import { CodesTab } from '../screens/codes/CodesTab'
 import { TabBar } from '../screens/home/TabBar'
+import { useOpenPickedFile } from '../screens/import/usePickedFile'
 import { LoginsTab } from '../screens/logins/LoginsTab'
 import { NotesTab } from '../screens/notes/NotesTab'
 import { PasskeysTab } from '../screens/passkeys/PasskeysTab'
@@ -33,6 +34,7 @@ function createTabOptions(
 export function HomeTabs() {
   const { t } = useLingui()
   useIncomingLink()
+  useOpenPickedFile()
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}

@@ -1,7 +1,7 @@
 import { useLingui } from '@lingui/react/macro'
 import { useIsFocused } from '@react-navigation/native'
 import type { OtpAccount } from '@sixfold/vault-core/otp/otpAccount'
-import { useEffect, useEffectEvent, useRef, useState } from 'react'
+import { useRef, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
@@ -14,11 +14,12 @@ import {
   useRouteParams,
   useVaultNavigation
 } from '../../navigation/vaultNavigation'
-import { useServices, useSessionScope } from '../../stores/scopes'
+import { useSessionScope } from '../../stores/scopes'
 import { useLifecycleState } from '../../stores/useLifecycleState'
 import { spacing } from '../../theme'
 import { getPrefillStore, type CameraProblem } from './addFlow'
 import { useAccountSources } from './useAccountSources'
+import { useCameraPermission } from './useCameraPermission'
 import { useSaveAccount } from './useSaveAccount'
 
 /** A code is read again only after it has been out of view for this long. */
@@ -120,7 +121,7 @@ export function ScanCodeScreen() {
           <>
             <Text variant="header" isCentered>{t`Point at the code`}</Text>
             <Text color="textMuted" isCentered>
-              {t`You’ll find it in the website’s security settings.`}
+              {t`Setup codes and Google Authenticator transfer codes both work.`}
             </Text>
           </>
         )}
@@ -128,30 +129,6 @@ export function ScanCodeScreen() {
       {promptSheet}
     </Screen>
   )
-}
-
-function useCameraPermission(
-  onProblem: (problem: CameraProblem) => void
-): boolean {
-  const { qrScanner } = useServices()
-  const [hasPermission, setHasPermission] = useState(false)
-  const reportProblem = useEffectEvent(onProblem)
-
-  useEffect(() => {
-    let isMounted = true
-    qrScanner.requestCameraPermission().then(
-      (isGranted) => {
-        if (isGranted) setHasPermission(true)
-        else if (isMounted) reportProblem('denied')
-      },
-      () => isMounted && reportProblem('unavailable')
-    )
-    return () => {
-      isMounted = false
-    }
-  }, [qrScanner])
-
-  return hasPermission
 }
 
 const styles = StyleSheet.create({

@@ -21,6 +21,7 @@ import { DeleteItemRow } from '../items/DeleteItemRow'
 import { HistoryRow } from '../items/HistoryRow'
 import { ItemHeader } from '../items/ItemHeader'
 import { MissingItemScreen } from '../items/MissingItemScreen'
+import { LinkedNotes } from '../notes/LinkedNotes'
 import { ExportQrRow } from './ExportQrRow'
 import { formatAlgorithm, formatPeriod, OTP_TYPE_LABELS } from './otpLabels'
 
@@ -60,6 +61,7 @@ export function CodeDetailScreen() {
           <DetailRow label={t`Notes`} value={entry.notes} />
         )}
       </Card>
+      <LinkedNotes otpEntryId={entry.id} />
       <Card>
         <SwitchRow
           icon="pin-outline"

@@ -12,6 +12,7 @@ import { CodeRow } from '../codes/CodeRow'
 import { ItemRow } from '../items/ItemRow'
 import { ITEM_TYPE_LABELS } from '../items/itemTypeLabels'
 import { useOpenItem } from '../items/useOpenItem'
+import { NoteRow } from '../notes/NoteRow'
 import { VaultList } from './VaultList'
 
 interface SearchResultsProps {
@@ -57,7 +58,11 @@ export function SearchResults({ query, onClear }: SearchResultsProps) {
           <CodeRow entry={item} onOpen={openItem} />
         ) : (
           <CardSegment isFirst={isFirst} isLast={isLast}>
-            <ItemRow item={item} onPress={() => openItem(item)} />
+            {item.type === 'note' ? (
+              <NoteRow note={item} />
+            ) : (
+              <ItemRow item={item} onPress={() => openItem(item)} />
+            )}
           </CardSegment>
         )}
       </>

@@ -22,6 +22,11 @@ export function TabHeader({ title }: { title: string }) {
         {title}
       </Text>
       <IconButton
+        icon="shield-check-outline"
+        label={t`Security centre`}
+        onPress={() => navigation.navigate('SecurityCentre')}
+      />
+      <IconButton
         icon="lock-outline"
         label={t`Lock`}
         onPress={() => lock('user')}

@@ -9,6 +9,7 @@ import { SearchField } from '../../components/SearchField'
 import { useAndroidBack } from '../../components/useAndroidBack'
 import { useSessionValue } from '../../stores/vaultHooks'
 import { spacing } from '../../theme'
+import { BackupReminder } from '../backup/BackupReminder'
 import { DamagedRecordsBanner } from './DamagedRecordsBanner'
 import { SearchResults } from './SearchResults'
 import { TabHeader } from './TabHeader'
@@ -67,6 +68,7 @@ export function TabScreen({
           )}
         </View>
       )}
+      {!isSearching && <BackupReminder />}
       {isSearching ? (
         <SearchResults query={query} onClear={() => setQuery('')} />
       ) : (

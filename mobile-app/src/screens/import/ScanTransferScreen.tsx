@@ -19,7 +19,7 @@ import { getTransferScanStore } from '../../stores/transferScanStore'
 import { useLifecycleState } from '../../stores/useLifecycleState'
 import { spacing } from '../../theme'
 import type { CameraProblem } from '../add/addFlow'
-import { useCameraPermission } from './useCameraPermission'
+import { useCameraPermission } from '../add/useCameraPermission'
 import { describeImportError } from './importMessages'
 import { ScanProgress } from './ScanProgress'
 

@@ -5,9 +5,9 @@ import { useVaultNavigation } from '../../navigation/vaultNavigation'
 /** The screen that shows an item of each type. Each takes `{ id }`. */
 const DETAIL_ROUTES = {
   otp: 'CodeDetail',
-  login: 'ItemHistory',
+  login: 'LoginDetail',
   passkey: 'ItemHistory',
-  note: 'ItemHistory'
+  note: 'NoteDetail'
 } as const
 
 export function useOpenItem(): (item: Pick<Item, 'id' | 'type'>) => void {

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useServices } from '../../stores/scopes'
-import type { CameraProblem } from '../add/addFlow'
+import type { CameraProblem } from './addFlow'
 
 export function useCameraPermission(
   onProblem: (problem: CameraProblem) => void
