@@ -10,6 +10,9 @@ use crate::state::AppState;
 use crate::{http, jobs, notifications, routes};
 
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 20;
+/// Exceeds the usual 60 s idle timeout of a proxy, which would otherwise send requests on
+/// connections that the server is closing.
+const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 /// How long the rest of a rejected request's body is discarded. Closing the socket at once would
 /// reset the connection before the client has read the status.
 const LINGER_TIMEOUT: Duration = Duration::from_secs(5);
@@ -38,6 +41,7 @@ pub async fn run_server(config: Config) -> anyhow::Result<()> {
             .service(actix_files::Files::new("/", &static_directory))
     })
     .tcp_nodelay(true)
+    .keep_alive(KEEP_ALIVE_TIMEOUT)
     .client_disconnect_timeout(LINGER_TIMEOUT)
     .shutdown_signal(shutdown.cancelled_owned())
     .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
