@@ -8,7 +8,8 @@ import type { ScenarioSummary } from './scenarios/scenario'
 
 const PHONE_SIZE = { width: 390, height: 844 }
 const THEMES = ['dark', 'light'] as const
-const LOAD_TIMEOUT_MS = 90_000
+/** The first load waits for Vite to bundle the libraries. */
+const LOAD_TIMEOUT_MS = 300_000
 /** Lets transitions and lazily loaded icons finish. */
 const SETTLE_DELAY_MS = 500
 

@@ -3,6 +3,8 @@ import initSqlJs from 'sql.js'
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url'
 import { createStore } from 'zustand/vanilla'
 import { webTransport } from '../../mobile-app/src/adapters/webTransport'
+import { SAMPLE_ITEMS_WITH_LOGINS } from '../sample-vault/sampleLogins'
+import { seedPremium } from '../sample-vault/seedPremium'
 import { seedVault } from '../sample-vault/seedVault'
 import {
   createSimulatedDevice,
@@ -85,7 +87,8 @@ export async function createPreviewSession() {
     eraseDevice: () => launchWithManualPrompts(createDevice()),
     async loadSampleVault() {
       const device = createDevice()
-      await seedVault(device)
+      await seedVault(device, { items: SAMPLE_ITEMS_WITH_LOGINS })
+      await seedPremium(device)
       // Approves the prompt of the first unlock.
       device.biometrics.prompt.answer('success')
       launchWithManualPrompts(device)
