@@ -13,7 +13,11 @@ import { openSubscription } from './subscription'
 const SUBSCRIPTION_DURATION_MS = 30 * DAY_MS
 
 /** The whole API in memory, for Jest and the browser. Devices that share one instance sync with each other. */
-export function createInMemoryServer(getTime: () => number = () => Date.now()) {
+export function createInMemoryServer(
+  getBaseTime: () => number = () => Date.now()
+) {
+  let clockOffsetMs = 0
+  const getTime = () => getBaseTime() + clockOffsetMs
   const state = createServerState(getTime)
   let scheduledFaults: {
     fault: Fault
@@ -70,6 +74,10 @@ export function createInMemoryServer(getTime: () => number = () => Date.now()) {
     },
     clearFaults() {
       scheduledFaults = []
+    },
+    /** Sets the server's clock ahead of `getBaseTime`, or behind it. */
+    setClockOffset(offsetMs: number) {
+      clockOffsetMs = offsetMs
     },
 
     getLatestCode(email: string): string {

@@ -3,13 +3,23 @@ import { measureClockOffset } from '@sixfold/vault-core/sync/clockOffset'
 import { createStore, type StoreApi } from 'zustand'
 import type { Services } from '../services/services'
 
-const clockOffsetStores = new WeakMap<Services, StoreApi<number>>()
+/** The Unix time of the phone's boot by the server's clock, which stays valid when the user corrects the phone's. */
+type ServerBootTimeStore = StoreApi<number | null>
 
-/** How many milliseconds the phone's clock was ahead of the server's at the last response. 0 before any. */
-export function getClockOffsetStore(services: Services): StoreApi<number> {
-  const store = clockOffsetStores.get(services) ?? createStore(() => 0)
-  clockOffsetStores.set(services, store)
+const serverBootTimeStores = new WeakMap<Services, ServerBootTimeStore>()
+
+/** Its state is null until the server has responded. */
+export function getServerBootTimeStore(
+  services: Services
+): ServerBootTimeStore {
+  const store =
+    serverBootTimeStores.get(services) ?? createStore<number | null>(() => null)
+  serverBootTimeStores.set(services, store)
   return store
+}
+
+export function getBootTime({ clock }: Services): number {
+  return clock.getTime() - clock.getUptime()
 }
 
 /** Imports the client on first use, which keeps oRPC and the API's schemas out of the unlock path. */
@@ -35,6 +45,6 @@ async function fetchAndMeasureClock(
   // A captive portal's page carries the portal's clock.
   const isHtml = response.headers.get('content-type')?.includes('html')
   if (offsetMs !== null && !isHtml)
-    getClockOffsetStore(services).setState(offsetMs)
+    getServerBootTimeStore(services).setState(getBootTime(services) - offsetMs)
   return response
 }

@@ -1,0 +1,27 @@
+import { hasRemoteVault } from '@sixfold/vault-core/sync/syncAccount'
+import { isSyncError } from '@sixfold/vault-core/sync/syncError'
+import { useVaultNavigation } from '../../navigation/vaultNavigation'
+import { isPremium } from '../../stores/premiumStore'
+import { useSessionScope } from '../../stores/scopes'
+import { useSyncServer } from '../../stores/syncServer'
+
+/** Opens the step that follows sign-in: the existing vault's key, or a new key, which needs premium. */
+export function useContinueSetup(
+  method: 'navigate' | 'replace'
+): () => Promise<void> {
+  const navigation = useVaultNavigation()
+  const { app, session } = useSessionScope()
+  const server = useSyncServer()
+  const openRoute = method === 'replace' ? navigation.replace : navigation.push
+
+  return async () => {
+    try {
+      if (await hasRemoteVault(session, server)) openRoute('EnterSyncKey')
+      else if (isPremium(app)) openRoute('NewSyncKey', { isReplacement: false })
+      else openRoute('Paywall')
+    } catch (error) {
+      if (!isSyncError(error, 'sign_in_required')) throw error
+      openRoute('SignIn', { continuesToSetup: true })
+    }
+  }
+}
