@@ -143,7 +143,11 @@ function reportError(message: string) {
 
 async function captureScreenshots() {
   const preview = await startPreview()
-  const browser = await chromium.launch({ executablePath: findChromium() })
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    // Phones draw text without hinting or coloured subpixels.
+    args: ['--disable-lcd-text', '--font-render-hinting=none']
+  })
   try {
     const phoneUrl = new URL('phone.html', preview.url)
     const { scenarios, loadErrors } = await listScenarios(browser, phoneUrl)
