@@ -1,3 +1,4 @@
+import { BACKUP_STATUS } from '@sixfold/vault-core/backup/backupStatus'
 import { createVault } from '@sixfold/vault-core/unlock/createVault'
 import { addItems } from '@sixfold/vault-core/vault/itemOperations'
 import type { NewItem } from '@sixfold/vault-core/vault/items'
@@ -53,6 +54,9 @@ export async function seedVault(
   const { session } = result
   const itemIds = await addItems(session, items)
   if (settings) await session.updateDocument(VAULT_SETTINGS, () => settings)
+  await session.updateDocument(BACKUP_STATUS, () => ({
+    reminderDismissedAt: device.services.clock.getTime()
+  }))
   await edit?.(session, itemIds)
   session.lock()
   return itemIds

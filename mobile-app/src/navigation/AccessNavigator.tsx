@@ -5,6 +5,7 @@ import { ChooseProtectionScreen } from '../screens/onboarding/ChooseProtectionSc
 import { CreatePasswordScreen } from '../screens/onboarding/CreatePasswordScreen'
 import { ExistingVaultScreen } from '../screens/onboarding/ExistingVaultScreen'
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen'
+import { RestoreFromSyncScreen } from '../screens/sync/RestoreFromSyncScreen'
 import { RecoveryScreen } from '../screens/unlock/RecoveryScreen'
 import { UnlockScreen } from '../screens/unlock/UnlockScreen'
 import {
@@ -19,6 +20,7 @@ const accessRoutes: RouteComponents<AccessRouteParams> = {
   Welcome: WelcomeScreen,
   ExistingVault: ExistingVaultScreen,
   RestoreFirstVault: RestoreFirstVaultScreen,
+  RestoreFromSync: RestoreFromSyncScreen,
   ChooseProtection: ChooseProtectionScreen,
   CreatePassword: CreatePasswordScreen,
   Unlock: UnlockScreen,

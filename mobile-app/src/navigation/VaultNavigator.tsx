@@ -14,7 +14,9 @@ import { getDraftStore } from '../stores/draftStore'
 import { SessionScopeContext, type SessionScope } from '../stores/scopes'
 import { startSessionTasks } from '../stores/sessionTasks'
 import { useLifecycleState } from '../stores/useLifecycleState'
+import { autofillRoutes } from './autofillRoutes'
 import { codeRoutes } from './codeRoutes'
+import { duressRoutes } from './duressRoutes'
 import { loginRoutes } from './loginRoutes'
 import { noteRoutes } from './noteRoutes'
 import { premiumRoutes } from './premiumRoutes'
@@ -22,15 +24,19 @@ import { RouteStack } from './RouteStack'
 import { settingsRoutes } from './settingsRoutes'
 import { syncRoutes } from './syncRoutes'
 import { transferRoutes } from './transferRoutes'
+import { widgetRoutes } from './widgetRoutes'
 
 const vaultRoutes = {
+  ...autofillRoutes,
   ...codeRoutes,
+  ...duressRoutes,
   ...loginRoutes,
   ...noteRoutes,
   ...premiumRoutes,
   ...settingsRoutes,
   ...syncRoutes,
-  ...transferRoutes
+  ...transferRoutes,
+  ...widgetRoutes
 }
 
 /** Everything that shows vault content. Locking unmounts it. */

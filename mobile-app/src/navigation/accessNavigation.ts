@@ -10,6 +10,7 @@ export type AccessRouteParams = {
   Welcome: undefined
   ExistingVault: undefined
   RestoreFirstVault: undefined
+  RestoreFromSync: undefined
   ChooseProtection: undefined
   CreatePassword: { usesBiometrics: boolean }
   Unlock: undefined

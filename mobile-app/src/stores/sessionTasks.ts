@@ -4,9 +4,11 @@ import { startBreachMonitor } from './breachStore'
 import { getDraftStore } from './draftStore'
 import { watchPurchases } from './purchases'
 import type { SessionScope } from './scopes'
+import { startSync } from './syncStore'
 
 /** The work that follows each unlock, once the first screen has rendered. */
 export async function startSessionTasks(scope: SessionScope): Promise<void> {
+  startSync(scope)
   watchPurchases(scope)
   startBreachMonitor(scope)
   await getDraftStore(scope).getState().clearSavedDrafts()

@@ -82,6 +82,12 @@ export function ChooseProtectionScreen() {
           />
         ))}
       </Section>
+      {protection === 'biometrics' && (
+        <Banner
+          tone="warning"
+          message={t`Removing your phone’s screen lock can destroy the key. A master password would still open the vault.`}
+        />
+      )}
       <Banner
         icon="cloud-off-outline"
         title={t`Not in your phone’s backup`}

@@ -22,6 +22,12 @@ export function RestoreSourceRows({
         subtitle={t`With the backup file and its passphrase`}
         onPress={() => navigation.navigate('RestoreFirstVault')}
       />
+      <ListRow
+        leading={<IconTile icon="cloud-sync-outline" />}
+        title={t`Restore from sync`}
+        subtitle={t`With your email address and sync key`}
+        onPress={() => navigation.navigate('RestoreFromSync')}
+      />
     </Section>
   )
 }

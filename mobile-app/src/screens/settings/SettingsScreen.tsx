@@ -6,6 +6,7 @@ import { useVaultNavigation } from '../../navigation/vaultNavigation'
 import { useTrashedItems } from '../../stores/vaultHooks'
 import { PremiumRow } from '../premium/PremiumRow'
 import { useRequirePremium } from '../premium/useRequirePremium'
+import { SyncSettingsRow } from '../sync/SyncSettingsRow'
 import { AppearanceSection } from './AppearanceSection'
 
 export function SettingsScreen() {
@@ -38,6 +39,7 @@ export function SettingsScreen() {
         />
       </Section>
       <Section label={t`Your data`}>
+        <SyncSettingsRow />
         <ListRow
           icon="file-lock-outline"
           title={t`Backup`}
