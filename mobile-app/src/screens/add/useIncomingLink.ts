@@ -6,7 +6,6 @@ import { useAppStore } from '../../stores/defineStore'
 import { getLinkStore } from '../../stores/linkStore'
 import { useSessionScope } from '../../stores/scopes'
 import { useOpenTransferCode } from '../import/useOpenTransferCode'
-import { useOpenPickedFile } from '../import/usePickedFile'
 import { getPrefillStore } from './addFlow'
 import { readAccountUri } from './readAccountUri'
 
@@ -16,7 +15,6 @@ export function useIncomingLink(): void {
   const scope = useSessionScope()
   const pendingUrl = useAppStore(getLinkStore, (state) => state.pendingUrl)
   const openTransferCode = useOpenTransferCode()
-  useOpenPickedFile()
 
   useEffect(() => {
     // A link that arrives with an overdue auto-lock waits for the next session.

@@ -132,10 +132,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   pressed: { opacity: opacities.pressed },
   text: { flex: 1, marginStart: spacing.md, marginEnd: spacing.xs },
-  names: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  names: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   title: { flexShrink: 1 },
   titleBeforeSubtitle: { flexShrink: 0, maxWidth: '65%' },
-  subtitle: { flexShrink: 1, marginTop: 1 },
+  subtitle: { flexShrink: 1 },
   code: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,6 +10,8 @@ import { useAndroidBack } from '../../components/useAndroidBack'
 import { useSessionValue } from '../../stores/vaultHooks'
 import { spacing } from '../../theme'
 import { BackupReminder } from '../backup/BackupReminder'
+import { ClockWarning } from '../sync/ClockWarning'
+import { SyncNotice } from '../sync/SyncNotice'
 import { DamagedRecordsBanner } from './DamagedRecordsBanner'
 import { SearchResults } from './SearchResults'
 import { TabHeader } from './TabHeader'
@@ -54,6 +56,8 @@ export function TabScreen({
     <Screen isTab isScrollable={false}>
       <TabHeader title={title} />
       <DamagedRecordsBanner />
+      <ClockWarning />
+      <SyncNotice />
       {hasItems && (
         <View style={styles.searchRow}>
           <View style={styles.searchField}>
