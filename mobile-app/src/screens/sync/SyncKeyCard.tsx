@@ -6,7 +6,7 @@ import {
   type SyncKey
 } from '@sixfold/vault-core/sync/syncKey'
 import { SYNC_STATE } from '@sixfold/vault-core/sync/syncState'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { QrCode } from '../../components/QrCode'
@@ -31,9 +31,8 @@ export function SyncKeyCard({ syncKey, qrCodeSize = 132 }: SyncKeyCardProps) {
     if (await copySecret(() => formatSyncKey(syncKey)))
       showToast(t`Sync key copied`)
   })
-  const spelledKey = splitSyncKey(syncKey)
-    .map((group) => group.split('').join(' '))
-    .join(', ')
+  const groups = splitSyncKey(syncKey)
+  const spelledKey = groups.map((group) => group.split('').join(' ')).join(', ')
 
   return (
     <Card isPadded style={styles.card}>
@@ -42,18 +41,14 @@ export function SyncKeyCard({ syncKey, qrCodeSize = 132 }: SyncKeyCardProps) {
         label={t`QR code of your sync key`}
         size={qrCodeSize}
       />
-      <View
-        accessible
-        role="img"
+      <Text
+        variant="mono"
+        isCentered
         aria-label={t`Sync key: ${spelledKey}`}
-        style={styles.groups}
+        style={styles.key}
       >
-        {splitSyncKey(syncKey).map((group, index) => (
-          <Text key={index} variant="mono" isCentered style={styles.group}>
-            {group}
-          </Text>
-        ))}
-      </View>
+        {`${groups.slice(0, 4).join(' ')}\n${groups.slice(4).join(' ')}`}
+      </Text>
       <Button
         isCompact
         variant="text"
@@ -67,14 +62,10 @@ export function SyncKeyCard({ syncKey, qrCodeSize = 132 }: SyncKeyCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: 20, paddingBottom: spacing.sm },
-  groups: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    // The groups keep their order in a right-to-left language.
-    direction: 'ltr',
-    rowGap: spacing.xs,
-    paddingTop: spacing.sm
-  },
-  group: { minWidth: '22%', fontSize: 19, lineHeight: 26, letterSpacing: 1 }
+  key: {
+    paddingTop: spacing.sm,
+    fontSize: 20,
+    lineHeight: 28,
+    writingDirection: 'ltr'
+  }
 })
