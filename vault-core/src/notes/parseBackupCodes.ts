@@ -18,7 +18,9 @@ interface Cell extends ParsedBackupCode {
 const CODE_LENGTH = { min: 6, max: 128 }
 const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u2060\ufeff]/g
 const CELL_SEPARATOR = /\t| {2,}|[|,;]| (?=\d{1,2}[.)] )| (?=[•□☐] )/
-const LIST_NUMBER = /^[#(]?(\d{1,2})(?:[.):] ?| - |$| (?=\S{3}))/
+const LIST_NUMBER = /^[#(]?(\d{1,2})(?:[.):] ?| - |$)/
+const BARE_LIST_NUMBER = /(^|\t| {2})(\d{1,2}) (?=\S{3})/gm
+const BARE_LIST_START = /^ *0?1 \S{3}/m
 const BULLET = /^(?:[-*•·□☐]|\[ ?\]) ?/
 const USED_SUFFIX = / ?[([](?:already )?used[)\]]$/i
 const CODE_LABEL = /^[^:]*(?:code|key)s?(?: #?\d+| is)?: ?(?=\S)/i
@@ -36,8 +38,7 @@ export function parseBackupCodes(
   knownValues: readonly string[] = []
 ): ParsedBackupCodes {
   const knownValueSet = new Set(knownValues)
-  const lines = text
-    .replace(INVISIBLE_CHARACTERS, '')
+  const lines = punctuateListNumbers(text.replace(INVISIBLE_CHARACTERS, ''))
     .split(/[\r\n]+/)
     .map((line) => line.trim())
     .filter(Boolean)
@@ -61,6 +62,13 @@ export function parseBackupCodes(
     if (isUsed || !codesByValue.has(value))
       codesByValue.set(value, { value, isUsed })
   return { codes: [...codesByValue.values()], otherLines }
+}
+
+/** "12 345 678" is a code, so a number without punctuation counts only in a list that starts at 1. */
+function punctuateListNumbers(text: string): string {
+  return BARE_LIST_START.test(text)
+    ? text.replace(BARE_LIST_NUMBER, '$1$2. ')
+    : text
 }
 
 function splitLine(line: string): Cell[] {
@@ -100,29 +108,35 @@ function splitAtSpaces(text: string): string[] {
   return isListOfCodes ? tokens : [text]
 }
 
-/** Letters alone could be a word, so they need a regular grouping or another code of the same shape. */
+/** What could also be a word needs a regular grouping, or another code of the same shape. */
 function createCodeMatcher(values: string[]): (value: string) => boolean {
   const countsByShape = new Map<string, number>()
-  for (const shape of values.filter(hasCodeSyntax).map(getShape))
+  for (const value of values.filter(hasCodeSyntax)) {
+    if (CAPITALISED_WORD.test(value)) continue
+    const shape = getShape(value)
     countsByShape.set(shape, (countsByShape.get(shape) ?? 0) + 1)
+  }
 
   return (value) => {
     if (!hasCodeSyntax(value)) return false
+    const shapeCount = countsByShape.get(getShape(value)) ?? 0
+    if (CAPITALISED_WORD.test(value))
+      return /[\d-]/.test(value) && shapeCount > 0
     if (/\d/.test(value) || values.length === 1) return true
     const groups = value.split('-')
-    if (groups.length > 1 && haveEqualLengths(groups)) return true
-    return countsByShape.get(getShape(value))! > 1
+    return shapeCount > 1 || (groups.length > 1 && haveEqualLengths(groups))
   }
 }
 
 function hasCodeSyntax(value: string): boolean {
-  if (value.length < CODE_LENGTH.min || value.length > CODE_LENGTH.max)
-    return false
-  if (DATE.test(value) || CAPITALISED_WORD.test(value)) return false
+  const { min, max } = CODE_LENGTH
+  if (value.length < min || value.length > max || DATE.test(value)) return false
   const tokens = value.split(' ')
+  // A long key may end in a shorter group.
+  const fullGroups = tokens.length > 3 ? tokens.slice(0, -1) : tokens
   return (
     tokens.every((token) => TOKEN.test(token)) &&
-    (haveEqualLengths(tokens) || /^[\d ]+$/.test(value))
+    (haveEqualLengths(fullGroups) || /^[\d ]+$/.test(value))
   )
 }
 
@@ -130,9 +144,10 @@ function haveEqualLengths(parts: string[]): boolean {
   return parts.every((part) => part.length === parts[0]!.length)
 }
 
-/** The length, the separators and whether there is lower case. */
+/** The length, the separators and which letter cases occur. */
 function getShape(value: string): string {
-  return value.replace(/[a-z\d]/gi, /[a-z]/.test(value) ? 'a' : 'A')
+  const layout = value.replace(/[a-z\d]/gi, 'x')
+  return [layout, /[a-z]/.test(value), /[A-Z]/.test(value)].join()
 }
 
 /** Numbered columns read 1, 6, 2, 7 line by line. */

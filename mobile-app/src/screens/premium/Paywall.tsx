@@ -39,6 +39,7 @@ export function Paywall({ onClose }: { onClose?: () => void }) {
       footer={
         <>
           {problem && <CheckoutBanner problem={problem} />}
+          {offer && !problem && <RenewalTerms offer={offer} />}
           <View>
             <Button
               label={isStoreUnreachable ? t`Try again` : t`Continue`}
@@ -86,14 +87,11 @@ export function Paywall({ onClose }: { onClose?: () => void }) {
         />
       )}
       {offers && offer && (
-        <View style={styles.offers}>
-          <OfferList
-            offers={offers}
-            selectedId={offer.productId}
-            onSelect={setPreferredId}
-          />
-          <RenewalTerms offer={offer} />
-        </View>
+        <OfferList
+          offers={offers}
+          selectedId={offer.productId}
+          onSelect={setPreferredId}
+        />
       )}
       <PaywallLinks />
     </Screen>
@@ -104,13 +102,12 @@ const styles = StyleSheet.create({
   underHeader: { paddingTop: 0 },
   heading: {
     alignItems: 'flex-start',
-    gap: spacing.xs,
+    gap: 6,
     paddingHorizontal: spacing.xs
   },
   loading: {
     minHeight: 2 * OFFER_ROW_HEIGHT + spacing.sm,
     justifyContent: 'center'
   },
-  offers: { gap: spacing.md },
   restoreButton: { marginTop: spacing.xs, marginBottom: -spacing.xs }
 })

@@ -31,4 +31,4 @@ export function PremiumFeatures() {
   )
 }
 
-const styles = StyleSheet.create({ list: { gap: spacing.xs } })
+const styles = StyleSheet.create({ list: { gap: spacing.sm } })
