@@ -28,6 +28,7 @@ import {
   createQrScannerStandIn
 } from './qrScannerStandIn'
 import { createScreenCaptureStandIn } from './screenCaptureStandIn'
+import { createWidgetsStandIn } from './widgetsStandIn'
 
 /** What a device keeps while it is switched off. */
 export interface DeviceSnapshot {
@@ -81,6 +82,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
   const network = createNetworkStandIn(options.transport ?? server)
   const qrScanner = createQrScannerStandIn(CameraPicture)
   const screenCapture = createScreenCaptureStandIn()
+  const widgets = createWidgetsStandIn()
 
   const services: Services = {
     appLifecycle: appLifecycle.service,
@@ -98,7 +100,8 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     links: links.service,
     network: network.service,
     qrScanner: qrScanner.service,
-    screenCapture: screenCapture.service
+    screenCapture: screenCapture.service,
+    widgets: widgets.service
   }
 
   return {
@@ -118,6 +121,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     qrScanner,
     screenCapture,
     server,
+    widgets,
     /** Discards what belongs to the app's process. Call it between unmounting the app and rendering it again. */
     endAppProcess() {
       biometrics.prompt.close()

@@ -20,6 +20,7 @@ import { createNetworkAdapter } from './networkAdapter'
 import { qrScannerAdapter } from './qr-scanner/qrScannerAdapter'
 import { screenCaptureAdapter } from './screenCaptureAdapter'
 import { vaultDatabase } from './vaultDatabase'
+import { widgetsAdapter } from './widgetsAdapter'
 
 export function createServices(): Services {
   const { platform } = deviceInfoAdapter
@@ -42,6 +43,7 @@ export function createServices(): Services {
     links: linksAdapter,
     network: createNetworkAdapter(netInfo),
     qrScanner: qrScannerAdapter,
-    screenCapture: screenCaptureAdapter
+    screenCapture: screenCaptureAdapter,
+    widgets: widgetsAdapter
   }
 }

@@ -4,6 +4,7 @@ import type { Clock } from '@sixfold/vault-core/platform/clock'
 import type { Database } from '@sixfold/vault-core/platform/database'
 import type { Keystore } from '@sixfold/vault-core/platform/keystore'
 import type { Network } from '@sixfold/vault-core/platform/network'
+import type { WidgetHost } from '@sixfold/vault-core/widgets/widgetHost'
 import type { AppLifecycle } from './appLifecycle'
 import type { Billing } from './billing'
 import type { Biometrics } from './biometrics'
@@ -34,4 +35,5 @@ export interface Services {
   network: Network
   qrScanner: QrScanner
   screenCapture: ScreenCapture
+  widgets: WidgetHost
 }

@@ -5,9 +5,11 @@ import { getDraftStore } from './draftStore'
 import { watchPurchases } from './purchases'
 import type { SessionScope } from './scopes'
 import { startSync } from './syncStore'
+import { startWidgetPublisher } from './widgetStore'
 
 /** The work that follows each unlock, once the first screen has rendered. */
 export async function startSessionTasks(scope: SessionScope): Promise<void> {
+  startWidgetPublisher(scope)
   startSync(scope)
   watchPurchases(scope)
   startBreachMonitor(scope)

@@ -10,6 +10,7 @@ export interface VaultSettings {
   autoLockSec: number
   hideCodes: boolean
   codeSortOrder: CodeSortOrder
+  locationLock: boolean
 }
 
 export const CLIPBOARD_CLEAR_OPTIONS = [0, 30, 60, 120]
@@ -21,7 +22,8 @@ export const VAULT_SETTINGS = defineDocument<VaultSettings>('settings', {
   clipboardClearSec: 30,
   autoLockSec: 60,
   hideCodes: false,
-  codeSortOrder: 'name'
+  codeSortOrder: 'name',
+  locationLock: false
 })
 
 export interface DevicePreferences {

@@ -7,6 +7,7 @@ import { useTrashedItems } from '../../stores/vaultHooks'
 import { PremiumRow } from '../premium/PremiumRow'
 import { useRequirePremium } from '../premium/useRequirePremium'
 import { SyncSettingsRow } from '../sync/SyncSettingsRow'
+import { WidgetsSettingsRow } from '../widgets/WidgetsSettingsRow'
 import { AppearanceSection } from './AppearanceSection'
 
 export function SettingsScreen() {
@@ -61,6 +62,9 @@ export function SettingsScreen() {
           value={trashedCount > 0 ? String(trashedCount) : undefined}
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
+      </Section>
+      <Section label={t`Outside the app`}>
+        <WidgetsSettingsRow />
       </Section>
       <AppearanceSection />
       <Section>
