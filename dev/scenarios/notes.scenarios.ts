@@ -87,6 +87,15 @@ export const scenarios: Scenario[] = [
     }
   },
   {
+    name: 'notes-linked-on-entry',
+    vault: linkedVault,
+    async run(steps) {
+      await openNote(/^GitHub recovery/)(steps)
+      await steps.press(/^Two-factor code/, 'button')
+      await steps.findText('Setup key')
+    }
+  },
+  {
     name: 'notes-link-picker',
     async run(steps) {
       await openEditor(steps, 'Note')

@@ -37,6 +37,16 @@ export const scenarios: Scenario[] = [
     }
   },
   {
+    name: 'premium-paywall-loading',
+    prepare(device) {
+      device.services.billing.getOffers = () => new Promise(() => {})
+    },
+    async run(steps) {
+      await openPremium(steps)
+      await steps.findText('Sixfold Premium')
+    }
+  },
+  {
     name: 'premium-store-unreachable',
     prepare: (device) => device.billing.setStoreReachable(false),
     async run(steps) {
