@@ -3,7 +3,7 @@ import type { LoginContent } from '../vault/items'
 
 const WEB_SCHEME_PATTERN = /^https?:\/\//i
 /** A colon that starts a port number, as in `nas.local:5001`, does not end a scheme. */
-const ANY_SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d+(?:[/?#]|$))/i
+const ANY_SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d{1,5}(?:[/?#]|$))/i
 
 /** Items are immutable, so an entry never goes stale. */
 const domainsByLogin = new WeakMap<object, string[]>()

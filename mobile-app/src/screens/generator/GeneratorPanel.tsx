@@ -29,7 +29,12 @@ export function GeneratorPanel({
       <Card isPadded>
         <View style={styles.result}>
           <View style={styles.password}>
-            {result && <PasswordText password={result.password} />}
+            {result && (
+              <PasswordText
+                password={result.password}
+                canBreakAnywhere={options.mode === 'password'}
+              />
+            )}
           </View>
           <IconButton
             icon="refresh"

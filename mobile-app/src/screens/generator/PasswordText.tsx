@@ -4,9 +4,19 @@ import { useTheme } from '../../theme'
 
 const MAX_LARGE_TEXT_LENGTH = 48
 const CHARACTER_RUN_PATTERN = /\d+|[a-z]+|[^a-z\d]+/gi
+const ZERO_WIDTH_SPACE = '\u200b'
+
+interface PasswordTextProps {
+  password: string
+  /** Fills each line. Otherwise a line ends between words. */
+  canBreakAnywhere: boolean
+}
 
 /** Digits and symbols are coloured, so that 0 and O, or 1 and l, are told apart. */
-export function PasswordText({ password }: { password: string }) {
+export function PasswordText({
+  password,
+  canBreakAnywhere
+}: PasswordTextProps) {
   const { colors } = useTheme()
 
   function getRunColor(run: string): string {
@@ -27,7 +37,7 @@ export function PasswordText({ password }: { password: string }) {
     >
       {password.match(CHARACTER_RUN_PATTERN)?.map((run, index) => (
         <NativeText key={index} style={{ color: getRunColor(run) }}>
-          {run}
+          {canBreakAnywhere ? run.replace(/./g, `$&${ZERO_WIDTH_SPACE}`) : run}
         </NativeText>
       ))}
     </Text>

@@ -6,7 +6,7 @@ import {
   type GeneratorOptions
 } from '@sixfold/vault-core/passwords/generatorOptions'
 import type { VaultSession } from '@sixfold/vault-core/vault/VaultSession'
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useEffectEvent, useRef, useState } from 'react'
 import { reportError } from '../../components/reportError'
 
 /** A slider reports every step of a drag. */
@@ -26,7 +26,7 @@ export function useGenerator(session: VaultSession): PasswordGenerator {
     session.getDocument(GENERATOR_OPTIONS)
   )
   const [result, setResult] = useState<GeneratedPassword | null>(null)
-  const saveTimer = useRef<ReturnType<typeof setTimeout>>(undefined)
+  const savedOptions = useRef(options)
 
   useEffect(() => {
     let isCurrent = true
@@ -39,21 +39,21 @@ export function useGenerator(session: VaultSession): PasswordGenerator {
     }
   }, [session, options])
 
-  function changeOptions(patch: Partial<GeneratorOptions>): void {
-    const changedOptions = { ...options, ...patch }
-    setOptions(changedOptions)
-    clearTimeout(saveTimer.current)
-    saveTimer.current = setTimeout(() => {
-      session
-        .updateDocument(GENERATOR_OPTIONS, () => changedOptions)
-        .catch(reportError)
-    }, SAVE_DELAY_MS)
-  }
+  const saveOptions = useEffectEvent(() => {
+    if (options === savedOptions.current) return
+    savedOptions.current = options
+    session.updateDocument(GENERATOR_OPTIONS, () => options).catch(reportError)
+  })
+  useEffect(() => {
+    const timer = setTimeout(() => saveOptions(), SAVE_DELAY_MS)
+    return () => clearTimeout(timer)
+  }, [options])
+  useEffect(() => () => saveOptions(), [])
 
   return {
     options,
     result,
-    changeOptions,
+    changeOptions: (patch) => setOptions({ ...options, ...patch }),
     // A new object runs the effect again.
     regenerate: () => setOptions({ ...options })
   }

@@ -26,7 +26,7 @@ import { DeleteItemRow } from '../items/DeleteItemRow'
 import { HistoryRow } from '../items/HistoryRow'
 import { ItemHeader } from '../items/ItemHeader'
 import { MissingItemScreen } from '../items/MissingItemScreen'
-import { CopyButton } from './CopyButton'
+import { CopyButton } from '../notes/CopyButton'
 import { formatPasswordAge } from './formatPasswordAge'
 import { PasswordIssueBanner } from './PasswordIssueBanner'
 import { WebsiteRow } from './WebsiteRow'
@@ -131,7 +131,7 @@ function CredentialsCard({ login }: { login: Login }) {
         <DetailRow
           label={t`Username`}
           value={username}
-          actions={<CopyButton label={t`Username`} value={username} />}
+          actions={<CopyButton label={t`Copy username`} text={username} />}
         />
       )}
       {password !== '' && <SecretRow label={t`Password`} value={password} />}

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton'
 import { Text } from '../../components/Text'
 import { useAsyncAction } from '../../components/useAsyncAction'
 import { useServices } from '../../stores/scopes'
-import { CopyButton } from './CopyButton'
+import { CopyButton } from '../notes/CopyButton'
 
 /** Opens only `http` and `https`. Any other address can only be copied. */
 export function WebsiteRow({ url }: { url: string }) {
@@ -19,7 +19,7 @@ export function WebsiteRow({ url }: { url: string }) {
       label={t`Website`}
       actions={
         webUrl === null ? (
-          <CopyButton label={address} value={url} />
+          <CopyButton label={t`Copy ${address}`} text={url} />
         ) : (
           <IconButton
             icon="open-in-new"
