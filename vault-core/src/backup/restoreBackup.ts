@@ -35,7 +35,7 @@ export function planRestore(
     const merged = mergeWithoutDeleting(local, record)
     if (!isActive(merged)) plan.deletedItems.push(item)
     else if (!local || !isActive(local)) plan.addedCount += 1
-    else if (merged === local) plan.unchangedCount += 1
+    else if (hasSameItem(local, merged)) plan.unchangedCount += 1
     else plan.updatedCount += 1
   }
   return plan
@@ -86,6 +86,15 @@ function mergeWithoutDeleting(
   const isPurging =
     !getNewestVersion(local).deleted && getNewestVersion(merged).deleted
   return isTrashing || isPurging ? local : merged
+}
+
+/** True when `merged` adds at most history to `local`. */
+function hasSameItem(local: VaultRecord, merged: VaultRecord): boolean {
+  return (
+    getNewestVersion(local).versionId === getNewestVersion(merged).versionId &&
+    local.counter === merged.counter &&
+    local.usedCodeIds.length === merged.usedCodeIds.length
+  )
 }
 
 function isActive(record: VaultRecord): boolean {

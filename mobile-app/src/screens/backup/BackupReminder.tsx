@@ -10,6 +10,7 @@ import { Text } from '../../components/Text'
 import { useAsyncAction } from '../../components/useAsyncAction'
 import { useVaultNavigation } from '../../navigation/vaultNavigation'
 import { useSession } from '../../stores/scopes'
+import { useIsSyncUpToDate } from '../../stores/syncStore'
 import { createThemedStyles, radii, sizes, spacing } from '../../theme'
 import { useBackupStatus } from './useBackupStatus'
 
@@ -21,12 +22,14 @@ export function BackupReminder() {
   const session = useSession()
   const { clock } = session.device
   const { status, hasNewChanges } = useBackupStatus()
+  const isSynced = useIsSyncUpToDate()
   const [snoozeReminder] = useAsyncAction(() =>
     session.updateDocument(BACKUP_STATUS, () => ({
       reminderDismissedAt: clock.getTime()
     }))
   )
-  if (!hasNewChanges || isReminderSnoozed(status, clock.getTime())) return null
+  if (!hasNewChanges || isSynced || isReminderSnoozed(status, clock.getTime()))
+    return null
 
   return (
     <View style={styles.reminder}>

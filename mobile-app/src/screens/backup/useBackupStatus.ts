@@ -2,20 +2,22 @@ import {
   BACKUP_STATUS,
   computeEditChecksum
 } from '@sixfold/vault-core/backup/backupStatus'
-import { ITEM_TYPES } from '@sixfold/vault-core/vault/items'
-import { useDocument, useSessionValue } from '../../stores/vaultHooks'
+import { useMemo } from 'react'
+import { useSession } from '../../stores/scopes'
+import { useDocument } from '../../stores/vaultHooks'
+import { useAllItems } from '../export/useAllItems'
 
 export function useBackupStatus() {
+  const session = useSession()
   const status = useDocument(BACKUP_STATUS)
-  const itemCount = useSessionValue(({ items }) =>
-    ITEM_TYPES.reduce((count, type) => count + items.listItems(type).length, 0)
+  const items = useAllItems()
+  // `items` changes with every edit, and not with a write of a document such as a copy count.
+  const hasNewChanges = useMemo(
+    () =>
+      items.length > 0 &&
+      !session.isLocked &&
+      computeEditChecksum(session.listRecords()) !== status.editChecksum,
+    [items, session, status.editChecksum]
   )
-  const editChecksum = useSessionValue((session) =>
-    session.isLocked ? 0 : computeEditChecksum(session.listRecords())
-  )
-  return {
-    status,
-    itemCount,
-    hasNewChanges: itemCount > 0 && editChecksum !== status.editChecksum
-  }
+  return { status, itemCount: items.length, hasNewChanges }
 }

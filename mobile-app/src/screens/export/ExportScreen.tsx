@@ -17,7 +17,6 @@ import { useAsyncAction } from '../../components/useAsyncAction'
 import { useVaultNavigation } from '../../navigation/vaultNavigation'
 import { useIdentityChecks } from '../../stores/identityStore'
 import { useSessionScope } from '../../stores/scopes'
-import { useItems } from '../../stores/vaultHooks'
 import { createSection, SectionList } from '../import/SectionList'
 import { TransferItemRow } from '../import/TransferItemRow'
 import { exportItems, type ExportOutcome } from './exportItems'
@@ -27,6 +26,7 @@ import {
   OMISSION_MESSAGES
 } from './exportMessages'
 import { TransferCodes } from './TransferCodes'
+import { useAllItems } from './useAllItems'
 
 export function ExportScreen() {
   const { t } = useLingui()
@@ -162,17 +162,6 @@ export function ExportScreen() {
         )}
       </ConfirmSheet>
     </Screen>
-  )
-}
-
-function useAllItems() {
-  const entries = useItems('otp')
-  const logins = useItems('login')
-  const passkeys = useItems('passkey')
-  const notes = useItems('note')
-  return useMemo(
-    () => [...entries, ...logins, ...passkeys, ...notes],
-    [entries, logins, passkeys, notes]
   )
 }
 

@@ -3,7 +3,7 @@ import {
   AUTHENTICATOR_SOURCES,
   PASSWORD_MANAGER_SOURCES
 } from '@sixfold/vault-core/importers/sources'
-import { addItems } from '@sixfold/vault-core/vault/itemOperations'
+import { saveImport } from '@sixfold/vault-core/importers/saveImport'
 import type { NewItem } from '@sixfold/vault-core/vault/items'
 import { useState } from 'react'
 import { LoadingState } from '../../components/LoadingState'
@@ -122,7 +122,7 @@ export function ImportFileScreen() {
   }
 
   const saveItems = async (items: NewItem[]) => {
-    await addItems(scope.session, items)
+    await saveImport(scope.session, items)
     discardPickedFile(scope, file)
     scope.services.haptics.play('success')
     setSummary(summarizeImport(result, plan.plannedItems, items))

@@ -80,7 +80,7 @@ function SectionHeading({ section }: { section: ListSection }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md },
+  header: { paddingTop: spacing.sm, gap: spacing.md },
   heading: {
     paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
