@@ -8,5 +8,17 @@ export interface EntryFile {
 
 /** Every JavaScript entry point that a native target bundles. */
 export const ENTRY_FILES: EntryFile[] = [
-  { file: 'index.js', platforms: ['ios', 'android'] }
+  { file: 'index.js', platforms: ['ios', 'android'] },
+  {
+    file: 'credentialSheet.js',
+    platforms: ['ios'],
+    forbiddenPackages: [
+      '@dr.pogodin/react-native-fs',
+      '@react-native-documents/picker',
+      '@react-navigation',
+      'react-native-iap',
+      'react-native-screens',
+      'react-native-vision-camera'
+    ]
+  }
 ]

@@ -15,6 +15,14 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" tools:node="replace" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+    <!-- AutoFill reads the signing certificate of the app that shows a form. -->
+    <queries>
+        <intent>
+            <action android:name="android.intent.action.MAIN" />
+            <category android:name="android.intent.category.LAUNCHER" />
+        </intent>
+    </queries>
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
@@ -47,5 +55,38 @@
                 <data android:scheme="otpauth-migration" />
             </intent-filter>
         </activity>
+
+        <!-- It runs in the caller's task. A launch mode other than the default would lose its result. -->
+        <activity
+            android:name=".autofill.CredentialSheetActivity"
+            android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:excludeFromRecents="true"
+            android:exported="false"
+            android:taskAffinity=""
+            android:windowSoftInputMode="adjustResize" />
+
+        <service
+            android:name=".autofill.FormFillService"
+            android:exported="true"
+            android:permission="android.permission.BIND_AUTOFILL_SERVICE">
+            <intent-filter>
+                <action android:name="android.service.autofill.AutofillService" />
+            </intent-filter>
+            <meta-data android:name="android.autofill" android:resource="@xml/form_fill_service" />
+        </service>
+
+        <service
+            android:name=".autofill.PasskeyService"
+            android:enabled="@bool/has_credential_manager"
+            android:exported="true"
+            android:icon="@mipmap/ic_launcher"
+            android:label="@string/app_name"
+            android:permission="android.permission.BIND_CREDENTIAL_PROVIDER_SERVICE"
+            tools:targetApi="34">
+            <intent-filter>
+                <action android:name="android.service.credentials.CredentialProviderService" />
+            </intent-filter>
+            <meta-data android:name="android.credentials.provider" android:resource="@xml/passkey_service" />
+        </service>
     </application>
 </manifest>

@@ -1,0 +1,3 @@
+<resources>
+    <bool name="has_credential_manager">false</bool>
+</resources>
