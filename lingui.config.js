@@ -2,7 +2,20 @@ const { formatter } = require('@lingui/format-po')
 
 module.exports = {
   sourceLocale: 'en',
-  locales: ['en'],
+  locales: [
+    'en',
+    'ar',
+    'de',
+    'es',
+    'fr',
+    'it',
+    'ja',
+    'ko',
+    'pl',
+    'pt-BR',
+    'ru',
+    'zh-Hans'
+  ],
   catalogs: [
     {
       path: '<rootDir>/mobile-app/src/locales/{locale}/messages',

@@ -3,7 +3,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { SafeAreaProvider, type Metrics } from 'react-native-safe-area-context'
 import { AppProviders } from './AppProviders'
 import { reportError } from './components/reportError'
-import { activateLanguage } from './locales/activateLanguage'
 import { RootNavigator } from './navigation/RootNavigator'
 import type { Services } from './services/services'
 import { getDeviceStore } from './stores/deviceStore'
@@ -16,8 +15,6 @@ interface AppProps {
   /** The safe area for the first frame. */
   initialMetrics?: Metrics | null
 }
-
-activateLanguage()
 
 export function App({ services, initialMetrics }: AppProps) {
   const [app] = useState<AppScope>({ services })

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react'
 import { StatusBar, View } from 'react-native'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { ToastHost } from './components/Toast'
+import { useLayoutDirection } from './locales/useLayoutDirection'
+import { CrashBoundary } from './screens/crash/CrashBoundary'
 import { usePreferences } from './stores/deviceStore'
 import { AppScopeContext, type AppScope } from './stores/scopes'
 import { ThemeProvider, useTheme } from './theme'
@@ -21,7 +23,9 @@ export function AppProviders({
       <KeyboardProvider>
         <I18nProvider i18n={i18n}>
           <PreferredTheme>
-            <Backdrop>{children}</Backdrop>
+            <Backdrop>
+              <CrashBoundary app={app}>{children}</CrashBoundary>
+            </Backdrop>
           </PreferredTheme>
         </I18nProvider>
       </KeyboardProvider>
@@ -39,8 +43,9 @@ function PreferredTheme({ children }: { children: ReactNode }) {
 
 function Backdrop({ children }: { children: ReactNode }) {
   const { colors, scheme } = useTheme()
+  const direction = useLayoutDirection()
   return (
-    <View style={{ flex: 1, backgroundColor: colors.background }}>
+    <View style={{ flex: 1, direction, backgroundColor: colors.background }}>
       <StatusBar
         barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'}
       />

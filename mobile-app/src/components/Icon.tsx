@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName
 } from '@react-native-vector-icons/material-design-icons/static'
-import { I18nManager } from 'react-native'
+import { useLayoutDirection } from '../locales/useLayoutDirection'
 import { sizes, useTheme, type ColorName } from '../theme'
 
 export type IconName = MaterialDesignIconsIconName
@@ -23,7 +23,7 @@ export function Icon({
 }: IconProps) {
   const { colors } = useTheme()
   const isMirrored =
-    DIRECTIONAL_ICONS.includes(name) && I18nManager.getConstants().isRTL
+    useLayoutDirection() === 'rtl' && DIRECTIONAL_ICONS.includes(name)
   return (
     <MaterialDesignIcons
       aria-hidden

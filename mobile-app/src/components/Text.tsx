@@ -28,7 +28,7 @@ export function Text({
       style={[
         typography[variant],
         { color: colors[color] },
-        isCentered && { textAlign: 'center' },
+        { textAlign: isCentered ? 'center' : 'start' },
         style
       ]}
       {...props}

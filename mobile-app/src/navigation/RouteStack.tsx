@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ComponentType, type Ref } from 'react'
+import { useLayoutDirection } from '../locales/useLayoutDirection'
 import { createNavigationTheme, useTheme } from '../theme'
 
 const Stack = createNativeStackNavigator()
@@ -25,10 +26,12 @@ export function RouteStack({
   ref
 }: RouteStackProps) {
   const theme = useTheme()
+  const direction = useLayoutDirection()
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme])
   return (
     <NavigationContainer
       ref={ref}
+      direction={direction}
       theme={navigationTheme}
       initialState={initialState}
       documentTitle={{ enabled: false }}

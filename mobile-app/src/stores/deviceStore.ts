@@ -10,6 +10,7 @@ import {
   openVaultDevice,
   type VaultDevice
 } from '@sixfold/vault-core/vault/vaultDevice'
+import { activateLanguage } from '../locales/activateLanguage'
 import type { BiometryType } from '../services/biometrics'
 import { defineAppStore, useAppStore } from './defineStore'
 import type { AppScope } from './scopes'
@@ -32,17 +33,23 @@ export const getDeviceStore = defineAppStore<DeviceState>(
     biometryType: null,
 
     async openDevice() {
-      const [device] = await Promise.all([
-        openVaultDevice(app.services),
-        get().refreshBiometryType()
-      ])
-      const preferences = await readDeviceDocument(
-        device.connection,
-        DEVICE_PREFERENCES
-      )
-      app.services.screenCapture.setBlocked(preferences.screenshotBlock)
-      set({ device, preferences })
-      return device
+      try {
+        const [device] = await Promise.all([
+          openVaultDevice(app.services),
+          get().refreshBiometryType()
+        ])
+        set({
+          device,
+          preferences: await readDeviceDocument(
+            device.connection,
+            DEVICE_PREFERENCES
+          )
+        })
+        return device
+      } finally {
+        // The screen that reports a failure needs a language too.
+        await applyPreferences(app, get().preferences)
+      }
     },
 
     async updatePreferences(patch) {
@@ -56,8 +63,8 @@ export const getDeviceStore = defineAppStore<DeviceState>(
         await writeDeviceDocument(transaction, DEVICE_PREFERENCES, updated)
         return updated
       })
-      app.services.screenCapture.setBlocked(preferences.screenshotBlock)
       set({ preferences })
+      await applyPreferences(app, preferences)
     },
 
     async refreshBiometryType() {
@@ -65,6 +72,17 @@ export const getDeviceStore = defineAppStore<DeviceState>(
     }
   })
 )
+
+async function applyPreferences(
+  { services }: AppScope,
+  preferences: DevicePreferences
+): Promise<void> {
+  services.screenCapture.setBlocked(preferences.screenshotBlock)
+  await activateLanguage(
+    preferences.language,
+    services.deviceInfo.getLanguageTags()
+  )
+}
 
 export function getVaultDevice(app: AppScope): VaultDevice {
   const { device } = getDeviceStore(app).getState()
