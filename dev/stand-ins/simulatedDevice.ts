@@ -13,6 +13,7 @@ import { createBillingStandIn, type IssueReceipt } from './billingStandIn'
 import { createBiometricsStandIn } from './biometricsStandIn'
 import { createClipboardStandIn } from './clipboardStandIn'
 import { type ClockSnapshot, createClockStandIn } from './clockStandIn'
+import { createCredentialProviderStandIn } from './credentialProviderStandIn'
 import { createDatabaseStandIn } from './databaseStandIn'
 import {
   createDeviceInfoStandIn,
@@ -71,6 +72,9 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     platform: deviceInfo.service.platform,
     issueReceipt: options.issueReceipt ?? server.issueReceipt
   })
+  const credentialProvider = createCredentialProviderStandIn(
+    deviceInfo.service.platform
+  )
   const files = createFilesStandIn()
   const haptics = createHapticsStandIn()
   const keystore = createKeystoreStandIn(
@@ -91,6 +95,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     biometrics: biometrics.service,
     clipboard: clipboard.service,
     clock: clock.service,
+    credentialProvider: credentialProvider.service,
     crypto,
     database: database.service,
     deviceInfo: deviceInfo.service,
@@ -111,6 +116,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     biometrics,
     clipboard,
     clock,
+    credentialProvider,
     database,
     deviceInfo,
     files,

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro'
 import { useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { createThemedStyles, fonts, radii, sizes, spacing } from '../theme'
+import { ALLOW_FONT_SCALING } from './fontScaling'
 import { typography, useTheme } from '../theme'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
@@ -22,6 +23,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
     <View style={[styles.box, isFocused && styles.focused]}>
       <Icon name="magnify" />
       <TextInput
+        allowFontScaling={ALLOW_FONT_SCALING}
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -2,6 +2,7 @@ import { Text as NativeText } from 'react-native'
 import type { TextProps as NativeTextProps } from 'react-native'
 import { typography, useTheme } from '../theme'
 import type { ColorName, TextVariant } from '../theme'
+import { ALLOW_FONT_SCALING } from './fontScaling'
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant
@@ -24,6 +25,7 @@ export function Text({
   const isLarge = typography[variant].fontSize >= LARGE_FONT_SIZE
   return (
     <NativeText
+      allowFontScaling={ALLOW_FONT_SCALING}
       maxFontSizeMultiplier={isLarge ? MAX_LARGE_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         typography[variant],

@@ -1,6 +1,7 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { createThemedStyles, fonts, radii, sizes, spacing } from '../theme'
+import { ALLOW_FONT_SCALING } from './fontScaling'
 import { typography, useTheme } from '../theme'
 import { FieldError } from './FieldError'
 import { Text } from './Text'
@@ -50,6 +51,7 @@ export function TextField({
           ]}
         />
         <TextInput
+          allowFontScaling={ALLOW_FONT_SCALING}
           aria-label={label}
           accessibilityHint={error ?? hint}
           autoCapitalize="none"

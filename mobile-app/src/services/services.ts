@@ -9,6 +9,7 @@ import type { AppLifecycle } from './appLifecycle'
 import type { Billing } from './billing'
 import type { Biometrics } from './biometrics'
 import type { Clipboard } from './clipboard'
+import type { CredentialProvider } from './credentialProvider'
 import type { DeviceInfo } from './deviceInfo'
 import type { Files } from './files'
 import type { Haptics } from './haptics'
@@ -24,6 +25,7 @@ export interface Services {
   biometrics: Biometrics
   clipboard: Clipboard
   clock: Clock
+  credentialProvider: CredentialProvider
   crypto: CryptoProvider
   /** Opens the file on first use, so that a failure reaches the caller of `execute`. */
   database: Database
