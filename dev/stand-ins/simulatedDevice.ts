@@ -23,6 +23,7 @@ import { createFilesStandIn } from './filesStandIn'
 import { createHapticsStandIn } from './hapticsStandIn'
 import { createKeystoreStandIn, type KeystoreSnapshot } from './keystoreStandIn'
 import { createLinksStandIn } from './linksStandIn'
+import { createLocationStandIn } from './locationStandIn'
 import { createNetworkStandIn } from './networkStandIn'
 import {
   type CameraPictureProps,
@@ -83,6 +84,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     onStorageChange
   )
   const links = createLinksStandIn()
+  const location = createLocationStandIn()
   const network = createNetworkStandIn(options.transport ?? server)
   const qrScanner = createQrScannerStandIn(CameraPicture)
   const screenCapture = createScreenCaptureStandIn()
@@ -103,6 +105,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     haptics: haptics.service,
     keystore: keystore.service,
     links: links.service,
+    location: location.service,
     network: network.service,
     qrScanner: qrScanner.service,
     screenCapture: screenCapture.service,
@@ -123,6 +126,7 @@ export function createSimulatedDevice(options: SimulatedDeviceOptions) {
     haptics,
     keystore,
     links,
+    location,
     network,
     qrScanner,
     screenCapture,

@@ -10,6 +10,8 @@ export function describeError(error: unknown): string {
     return t`This phone’s storage is full. Free up some space, then try again.`
   if (isVaultError(error, 'item_not_found'))
     return t`This item is no longer in your vault.`
+  if (isVaultError(error, 'travel_mode'))
+    return t`Switch travel mode off first.`
   if (isVaultError(error, 'newer_format'))
     return t`This was saved by a newer version. Update Sixfold to open it.`
   return t`That didn’t work, and nothing was changed. Please try again.`

@@ -1,4 +1,5 @@
 import type { CryptoProvider } from '@sixfold/vault-core/crypto/cryptoProvider'
+import type { LocationProvider } from '@sixfold/vault-core/location/locationProvider'
 import type { Base64Codec } from '@sixfold/vault-core/platform/base64'
 import type { Clock } from '@sixfold/vault-core/platform/clock'
 import type { Database } from '@sixfold/vault-core/platform/database'
@@ -34,6 +35,7 @@ export interface Services {
   haptics: Haptics
   keystore: Keystore
   links: Links
+  location: LocationProvider
   network: Network
   qrScanner: QrScanner
   screenCapture: ScreenCapture
