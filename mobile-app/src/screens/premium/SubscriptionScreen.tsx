@@ -36,7 +36,7 @@ export function SubscriptionScreen() {
       {ownPurchase?.isVerified === false && (
         <Banner
           icon="cloud-clock-outline"
-          message={t`Your purchase is saved and Premium is on. Sync starts once Sixfold can reach its server.`}
+          message={t`Your purchase is saved and Premium is on. You can sync once Sixfold reaches its server.`}
         />
       )}
       {ownPurchase ? (
