@@ -81,7 +81,7 @@ export const scenarios: Scenario[] = [
           title: 'Municipal water and electricity customer portal',
           username: 'a.very.long.address.for.household.bills@mail.example.com',
           password:
-            'vK7#qm2Rz!eW9tb$Lx4n 🔑 Tq8=xw4Hn@zR7kdVb2mgZ5pj9WcuF3nyKs6dRm3vx7Bq',
+            'vK7#qm2Rz!eW9tb$Lx4nTq8=xw4Hn@zR7kdVb2mgZ5pj9WcuF3nyKs6dRm3vx7Bq',
           urls: [
             'http://portal.utilities.example.com/customers/sign-in?next=%2Fbills',
             'androidapp://com.example.utilities'

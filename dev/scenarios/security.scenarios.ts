@@ -32,6 +32,16 @@ const ZERO_SCORE_VAULT: VaultSeed = {
   }
 }
 
+/** Long repeats are the slowest to estimate, so the rating outlasts the capture. */
+const UNRATED_VAULT: VaultSeed = {
+  items: Array.from({ length: 2000 }, (_, index) =>
+    buildLoginItem({
+      password: String(index).padStart(64, '1'),
+      siteHasNoTwoFactor: true
+    })
+  )
+}
+
 /** Opens the security centre on a premium phone, then runs `run`. */
 function createScenario(
   name: string,
@@ -90,6 +100,9 @@ export const scenarios: Scenario[] = [
     edit: checkAndRateLogins
   }),
   { ...createScenario('security-zero', ZERO_SCORE_VAULT), width: 320 },
+  createScenario('security-rating', UNRATED_VAULT, ({ findText }) =>
+    findText('Rating your passwords…')
+  ),
   createScenario('security-empty', {}),
   { name: 'security-free', run: ({ press }) => press('Security centre') },
   createScenario('security-breached', CHECKED_VAULT, ({ press }) =>

@@ -3,6 +3,7 @@ import type { NewItem } from '@sixfold/vault-core/vault/items'
 import { screen } from '@testing-library/react-native'
 import { buildOtpItem } from '../../dev/sample-vault/sampleItems'
 import { buildLoginItem } from '../../dev/sample-vault/sampleLogins'
+import { rateLogins } from '../../dev/scenarios/loginVaults'
 import { launchPremiumApp, openLogin } from '../support/loginScreens'
 import { press } from '../support/userActions'
 
@@ -128,6 +129,7 @@ function listDisclosures(): unknown[] {
 function launchGuardedApp() {
   return launchPremiumApp({
     items: ITEMS,
+    edit: rateLogins,
     settings: { revealNeedsBiometric: true }
   })
 }

@@ -48,7 +48,7 @@ export class SecurityAudit {
     })
   }
 
-  /** Estimates the unrated passwords in slices, and stores the results. It stops when the vault locks. */
+  /** Estimates the unrated passwords in slices, and stores the results. `onReport` follows new estimates. A lock stops it. */
   async update(onReport: (report: SecurityReport) => void): Promise<void> {
     const unratedLogins = this.session.items
       .listItems('login')
@@ -57,7 +57,7 @@ export class SecurityAudit {
     if (this.session.isLocked) return
 
     const report = this.buildReport()
-    onReport(report)
+    if (unratedLogins.length > 0) onReport(report)
     this.recordIssues(report)
     await this.saveResults()
   }

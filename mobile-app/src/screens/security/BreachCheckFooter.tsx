@@ -94,7 +94,7 @@ function LastCheckText() {
   const { lastCheckedAt } = useDocument(BREACH_RESULTS)
 
   function describeLastCheck(): string {
-    if (lastCheckedAt === null) return t`Your passwords never leave this phone`
+    if (lastCheckedAt === null) return t`The check never sends your passwords`
     const time = i18n.date(new Date(lastCheckedAt), { timeStyle: 'short' })
     const date = i18n.date(new Date(lastCheckedAt), { dateStyle: 'long' })
     return isSameDay(lastCheckedAt, clock.getTime())

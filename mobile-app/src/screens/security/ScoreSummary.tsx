@@ -22,7 +22,7 @@ const CIRCLE = {
   fill: 'none',
   strokeWidth: STROKE_WIDTH
 }
-const MIN_GOOD_SCORE = 80
+const MIN_GOOD_SCORE = 90
 const MIN_FAIR_SCORE = 50
 
 export function ScoreSummary({ report }: { report: SecurityReport }) {
@@ -66,7 +66,12 @@ export function ScoreSummary({ report }: { report: SecurityReport }) {
   )
 }
 
-function describeReport({ score, issueCounts, unratedCount }: SecurityReport): {
+function describeReport({
+  score,
+  issueCounts,
+  unratedCount,
+  uncheckedCount
+}: SecurityReport): {
   color: ColorName
   title: string
   message: string
@@ -85,7 +90,10 @@ function describeReport({ score, issueCounts, unratedCount }: SecurityReport): {
     return {
       color: 'primary',
       title: t`Nothing to fix`,
-      message: t`The score updates as you add and change logins.`
+      message:
+        uncheckedCount > 0
+          ? t`Some passwords haven’t been checked for breaches yet.`
+          : t`The score updates as you add and change logins.`
     }
   const message =
     nextFix.pointCount > 0 ? describeGain(nextFix) : describeFirstStep(nextFix)
@@ -123,9 +131,13 @@ function describeGain({ kind, loginCount, pointCount }: NextFix): string {
 }
 
 function describeFirstStep({ kind }: NextFix): string {
-  return kind === 'breached'
-    ? t`Start with the breached passwords. Each fix helps, even while the score stays at 0.`
-    : t`Start at the top of the list. Each fix helps, even while the score stays at 0.`
+  const firstSteps = {
+    breached: t`Start with the breached passwords.`,
+    reused: t`Start with the reused passwords.`,
+    weak: t`Start with the weak passwords.`,
+    noTwoFactor: t`Start with the logins without 2FA.`
+  }
+  return `${firstSteps[kind]} ${t`Each fix helps, even while the score stays at 0.`}`
 }
 
 const styles = StyleSheet.create({

@@ -126,11 +126,12 @@ function NoIssues({
       ? ({
           icon: 'shield-search',
           tone: 'neutral',
-          title: plural(uncheckedCount, {
-            one: '# password isn’t checked yet',
-            other: '# passwords aren’t checked yet'
-          }),
-          message: t`Go back and choose “Check now” to compare your passwords with the breach list.`
+          title: t`Not checked yet`,
+          message: plural(uncheckedCount, {
+            one: 'Choose “Check now” to compare # password with the breach list.',
+            other:
+              'Choose “Check now” to compare # passwords with the breach list.'
+          })
         } as const)
       : ({
           icon: 'check',
