@@ -1,5 +1,10 @@
+import { WidgetsScreen } from '../screens/widgets/WidgetsScreen'
 import type { RouteComponents } from './routeComponents'
 
-export type WidgetRouteParams = {}
+export type WidgetRouteParams = {
+  Widgets: undefined
+}
 
-export const widgetRoutes: RouteComponents<WidgetRouteParams> = {}
+export const widgetRoutes: RouteComponents<WidgetRouteParams> = {
+  Widgets: WidgetsScreen
+}

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro'
 import { formatSecret } from '@sixfold/vault-core/otp/formatCode'
 import { editItem } from '@sixfold/vault-core/vault/itemOperations'
 import type { OtpEntry } from '@sixfold/vault-core/vault/items'
+import { isWidgetEntry } from '@sixfold/vault-core/widgets/widgetSettings'
 import { Button } from '../../components/Button'
 import { Card } from '../../components/Card'
 import { DetailRow } from '../../components/DetailRow'
@@ -22,6 +23,7 @@ import { HistoryRow } from '../items/HistoryRow'
 import { ItemHeader } from '../items/ItemHeader'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 import { LinkedNotes } from '../notes/LinkedNotes'
+import { LiveActivityRow } from '../widgets/LiveActivityRow'
 import { ExportQrRow } from './ExportQrRow'
 import { formatAlgorithm, formatPeriod, OTP_TYPE_LABELS } from './otpLabels'
 
@@ -71,6 +73,7 @@ export function CodeDetailScreen() {
             editItem(session, entry, { pinned }).catch(reportError)
           }
         />
+        {isWidgetEntry(entry) && <LiveActivityRow entry={entry} />}
         <ExportQrRow entry={entry} />
         <HistoryRow item={entry} />
       </Card>
