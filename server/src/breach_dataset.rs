@@ -15,7 +15,7 @@ pub const HASH_LENGTH: usize = 40;
 /// Holds the rest of one line and the whole of the next.
 const PROBE_BYTE_COUNT: usize = 128;
 const BLOCK_BYTE_COUNT: usize = 4096;
-const VALIDATION_SAMPLE_COUNT: u64 = 64;
+const SAMPLE_COUNT: u64 = 4096;
 
 /// Upper-case hexadecimal digits.
 pub type Prefix = [u8; PREFIX_LENGTH];
@@ -23,6 +23,8 @@ pub type Prefix = [u8; PREFIX_LENGTH];
 pub struct BreachDataset {
     file: File,
     byte_count: u64,
+    /// The prefixes and offsets of evenly spaced lines, which replace the first steps of a search.
+    samples: Vec<(Prefix, u64)>,
 }
 
 impl BreachDataset {
@@ -30,8 +32,12 @@ impl BreachDataset {
         let describe_failure = || format!("cannot use BREACH_DATASET_PATH {}", path.display());
         let file = File::open(path).with_context(describe_failure)?;
         let byte_count = file.metadata()?.len();
-        let dataset = Self { file, byte_count };
-        dataset.validate_samples().with_context(describe_failure)?;
+        let mut dataset = Self {
+            file,
+            byte_count,
+            samples: Vec::new(),
+        };
+        dataset.samples = dataset.read_samples().with_context(describe_failure)?;
         Ok(dataset)
     }
 
@@ -64,7 +70,11 @@ impl BreachDataset {
 
     /// Returns the start of a line at most about one block before the first line with `prefix`.
     fn find_offset_before(&self, prefix: &Prefix) -> io::Result<u64> {
-        let (mut low, mut high) = (0, self.byte_count);
+        let (before, after) = self
+            .samples
+            .split_at(self.samples.partition_point(|(sample, _)| sample < prefix));
+        let mut low = before.last().map_or(0, |&(_, offset)| offset);
+        let mut high = after.first().map_or(self.byte_count, |&(_, offset)| offset);
         let mut buffer = [0; PROBE_BYTE_COUNT];
 
         while high - low > BLOCK_BYTE_COUNT as u64 {
@@ -107,33 +117,29 @@ impl BreachDataset {
         Ok(&buffer[..=last_line_end])
     }
 
-    /// Detects a wrong file, such as the corpus in its NTLM or by-prevalence edition, which would
-    /// otherwise report every password as not breached.
-    fn validate_samples(&self) -> anyhow::Result<()> {
+    /// Also detects a wrong file, such as the corpus in its NTLM or by-prevalence edition, which
+    /// would otherwise report every password as not breached.
+    fn read_samples(&self) -> anyhow::Result<Vec<(Prefix, u64)>> {
         ensure!(
             self.byte_count > HASH_LENGTH as u64,
             "file contains no SHA1:COUNT line"
         );
-        let mut previous_prefix = None;
+        let mut samples = Vec::new();
         let mut buffer = [0; PROBE_BYTE_COUNT];
 
-        for sample_index in 0..VALIDATION_SAMPLE_COUNT {
-            let sample_offset = self.byte_count / VALIDATION_SAMPLE_COUNT * sample_index;
+        for sample_index in 0..SAMPLE_COUNT {
+            let sample_offset = self.byte_count * sample_index / SAMPLE_COUNT;
             let (offset, line) = self.read_line_after(sample_offset, &mut buffer)?;
-            if line.trim_ascii().is_empty() {
-                continue;
+            if let Some(prefix) = get_prefix(line) {
+                ensure!(
+                    line.get(HASH_LENGTH) == Some(&b':'),
+                    "line at byte {offset} is not SHA1:COUNT"
+                );
+                samples.push((prefix, offset));
             }
-            ensure!(
-                line.get(HASH_LENGTH) == Some(&b':'),
-                "line at byte {offset} is not SHA1:COUNT"
-            );
-            ensure!(
-                get_prefix(line) >= previous_prefix,
-                "line at byte {offset} is not sorted by hash"
-            );
-            previous_prefix = get_prefix(line);
         }
-        Ok(())
+        ensure!(samples.is_sorted(), "file is not sorted by hash");
+        Ok(samples)
     }
 }
 
@@ -180,7 +186,15 @@ mod tests {
     }
 
     fn assert_matches_linear_scan(text: &str, lines: &[String]) {
-        let dataset = open_text(text).unwrap();
+        let mut dataset = open_text(text).unwrap();
+        assert_ranges_match(&dataset, lines);
+
+        // In a large file, the samples are many blocks apart.
+        dataset.samples.clear();
+        assert_ranges_match(&dataset, lines);
+    }
+
+    fn assert_ranges_match(dataset: &BreachDataset, lines: &[String]) {
         for prefix in (0..=0x41).map(|prefix| format!("{prefix:05X}")) {
             let suffixes = lines.iter().filter_map(|line| line.strip_prefix(&prefix));
             let expected: String = suffixes.flat_map(|suffix| [suffix, "\n"]).collect();

@@ -1,5 +1,7 @@
 //! The Sixfold server. With no argument it serves the API; `openapi` prints the OpenAPI document.
 
+#[cfg(all(target_os = "linux", target_env = "gnu"))]
+mod allocator;
 mod auth;
 mod breach_dataset;
 mod config;
@@ -21,6 +23,8 @@ use tracing_subscriber::EnvFilter;
 
 #[actix_web::main]
 async fn main() -> ExitCode {
+    #[cfg(all(target_os = "linux", target_env = "gnu"))]
+    allocator::configure_allocator();
     initialize_logging();
     match run_command(std::env::args().nth(1).as_deref()).await {
         Ok(()) => ExitCode::SUCCESS,

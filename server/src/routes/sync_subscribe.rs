@@ -106,10 +106,9 @@ async fn serve_socket(
     // closes the socket.
     let read_etag = async || {
         state.keys.verify_jwt(&token)?;
-        state
-            .database
-            .run(move |connection| vaults::read_etag(connection, access))
-            .await
+        let query = move |connection: &mut _| vaults::read_etag(connection, access);
+        // Boxed, so that an idle socket does not hold the memory of this future.
+        Box::pin(state.database.run(query)).await
     };
 
     // Subscribe before the first read, so that no put falls between the two.
