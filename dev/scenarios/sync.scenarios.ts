@@ -52,6 +52,7 @@ const seedConflicts = seedSyncThen((device) =>
     await editItems(session, ids, { label: 'ann@work.example' })
     await runSync(session, createSyncServer(device.services))
     await session.commit(() => ({ records }))
+    device.clock.advance(1000)
     await editItems(session, ids, { label: 'ann@home.example' })
   })
 )
@@ -187,6 +188,15 @@ export const scenarios: Scenario[] = [
     secondPhone,
     [signIn, pressControl('Scan the QR code')],
     'Scan your sync key'
+  ),
+  defineScenario(
+    'key-scan-denied',
+    {
+      vault: 'none',
+      prepare: ({ qrScanner }) => qrScanner.setCamera('denied')
+    },
+    [openRestore, pressControl('Scan the QR code')],
+    'Camera access is off'
   ),
   defineScenario(
     'key-lost',

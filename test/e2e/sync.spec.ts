@@ -70,6 +70,10 @@ async function addNote(preview: Preview, title: string) {
   await fillField(preview, 'Title', title)
   await fillField(preview, 'Text', `The text of ${title}`)
   await preview.pressInApp('Save')
+  await expect(
+    preview.phone.getByRole('heading', { name: title })
+  ).toBeVisible()
+  await preview.pressInApp('Back')
 }
 
 async function openSync({ pressInApp }: Preview) {

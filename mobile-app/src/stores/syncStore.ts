@@ -1,5 +1,6 @@
 import { SyncEngine } from '@sixfold/vault-core/sync/SyncEngine'
 import {
+  hasUnsyncedChanges,
   isSyncEnabled,
   listConflictRecordIds,
   SYNC_STATE
@@ -38,11 +39,15 @@ export function startSync(scope: SessionScope): void {
   const { app, services, session } = scope
   const { engine } = getSyncStore(scope).getState()
   let wasPremium = isPremium(app)
+  let wasInBackground = false
 
   session.onLock(
     services.appLifecycle.subscribe((state) => {
-      if (state === 'active') engine.reconnect()
-      else engine.flushEdits()
+      // A biometric prompt also makes the app inactive.
+      if (state === 'inactive') return
+      if (state === 'background') engine.flushEdits()
+      else if (wasInBackground) engine.reconnect()
+      wasInBackground = state === 'background'
     })
   )
   session.onLock(
@@ -72,9 +77,13 @@ export function useSyncStatus(): SyncStatus {
   )
 }
 
-/** True while the server has a copy of the vault and nothing holds up the next upload. */
+/** True while the server has every change, or is about to receive it. */
 export function useIsSyncUpToDate(): boolean {
   const status = useSyncStatus()
   const { checkpoint } = useDocument(SYNC_STATE)
-  return checkpoint !== null && ['idle', 'syncing', 'conflict'].includes(status)
+  return useSessionValue((session) => {
+    if (session.isLocked || checkpoint === null) return false
+    if (status === 'queued') return !hasUnsyncedChanges(session)
+    return status !== 'off' && status !== 'error'
+  })
 }

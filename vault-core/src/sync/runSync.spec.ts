@@ -201,7 +201,7 @@ describe('conflicts', () => {
 describe('bad responses', () => {
   const truncateBlob = () => storeBlob(getStoredVault(server).blob.slice(0, 40))
 
-  it.each([
+  it.each<[string, () => unknown, string]>([
     [
       'a captive portal',
       () => server.addFault({ type: 'captivePortal' }),

@@ -3,6 +3,7 @@ import type { CryptoProvider } from '../crypto/cryptoProvider'
 import { encodeUtf8 } from '../crypto/utf8'
 import { defineDocument } from '../vault/documents'
 import type { VaultRecord } from '../vault/records'
+import type { VaultHeader } from '../vault/storage/vaultTable'
 import type { VaultSession } from '../vault/VaultSession'
 import type { SyncKey } from './syncKey'
 
@@ -71,12 +72,18 @@ export function computeFingerprint(
   )
 }
 
+/** Every write gives the session a new header, which makes it a cache key. */
+const comparisonsByHeader = new WeakMap<VaultHeader, boolean>()
+
 /** The upload queue is this comparison, so it survives a restart and covers writes by another process. */
 export function hasUnsyncedChanges(session: VaultSession): boolean {
-  return (
+  const header = session.getHeader()
+  const hasChanges =
+    comparisonsByHeader.get(header) ??
     session.getDocument(SYNC_STATE).checkpoint?.fingerprint !==
-    computeFingerprint(session.device.crypto, session.listRecords())
-  )
+      computeFingerprint(session.device.crypto, session.listRecords())
+  comparisonsByHeader.set(header, hasChanges)
+  return hasChanges
 }
 
 export function dismissConflicts(

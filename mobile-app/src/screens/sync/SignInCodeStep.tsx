@@ -2,14 +2,17 @@ import { useLingui } from '@lingui/react/macro'
 import { signIn } from '@sixfold/vault-core/sync/syncAccount'
 import { SIGN_IN_CODE_LENGTH } from '@sixfold/vault-core/sync/syncForms'
 import { useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { Button } from '../../components/Button'
 import { PageIntro } from '../../components/PageIntro'
 import { Screen } from '../../components/Screen'
+import { Text } from '../../components/Text'
 import { TextField } from '../../components/TextField'
 import { showToast } from '../../components/Toast'
 import { useAndroidBack } from '../../components/useAndroidBack'
 import { useSession } from '../../stores/scopes'
 import { useSyncServer } from '../../stores/syncServer'
+import { sizes } from '../../theme'
 import { useCurrentTime } from './useCurrentTime'
 import { useSyncRequest } from './useSyncRequest'
 
@@ -109,15 +112,25 @@ function ResendButton({ sentAt, isLoading, onPress }: ResendButtonProps) {
   const { t } = useLingui()
   const elapsedSeconds = Math.max(0, (useCurrentTime(1000) - sentAt) / 1000)
   const seconds = Math.ceil(RESEND_INTERVAL_SECONDS - elapsedSeconds)
+  if (seconds > 0) {
+    return (
+      <View style={styles.countdown}>
+        <Text color="textMuted" isCentered>
+          {t`You can ask for a new code in ${seconds} s`}
+        </Text>
+      </View>
+    )
+  }
   return (
     <Button
       variant="text"
-      label={
-        seconds > 0 ? t`Send a new code in ${seconds} s` : t`Send a new code`
-      }
-      isDisabled={seconds > 0}
+      label={t`Send a new code`}
       isLoading={isLoading}
       onPress={onPress}
     />
   )
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.control, justifyContent: 'center' }
+})

@@ -12,18 +12,23 @@ import { EmailField } from './EmailField'
 import { useSyncRequest } from './useSyncRequest'
 
 interface SignInEmailStepProps {
+  initialEmail?: string
   onSubmit: (email: string) => Promise<void>
   onBack: () => void
 }
 
-export function SignInEmailStep({ onSubmit, onBack }: SignInEmailStepProps) {
+export function SignInEmailStep({
+  initialEmail,
+  onSubmit,
+  onBack
+}: SignInEmailStepProps) {
   const { t } = useLingui()
   const { email, syncKey } = useDocument(SYNC_STATE)
   // Another address would discard the sync key, which signing out warns of.
   const isAddressFixed = syncKey !== null
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(emailFormSchema),
-    defaultValues: { email: email ?? '' }
+    defaultValues: { email: initialEmail ?? email ?? '' }
   })
   const request = useSyncRequest(
     handleSubmit((values) => onSubmit(values.email))

@@ -30,6 +30,7 @@ export function SignInScreen() {
   const [sentCode, setSentCode] = useState(
     useRestoredDraft<SentCode>(DRAFT_KEY) ?? null
   )
+  const [isEditingEmail, setIsEditingEmail] = useState(false)
   useDraftSource(DRAFT_KEY, () => sentCode)
 
   async function sendCode(email: string) {
@@ -37,9 +38,16 @@ export function SignInScreen() {
     setSentCode({ email, sentAt: scope.services.clock.getTime() })
   }
 
+  /** The same address leads back to its code, because the server would refuse to send another so soon. */
+  async function submitEmail(email: string) {
+    if (email !== sentCode?.email) await sendCode(email)
+    setIsEditingEmail(false)
+  }
+
   async function finishSignIn() {
     await refreshEntitlement(scope)
     engine.requestSync()
+    if (!navigation.isFocused()) return
     if (!continuesToSetup) {
       showToast(t`Signed in`)
       return navigation.goBack()
@@ -51,14 +59,18 @@ export function SignInScreen() {
     })
   }
 
-  return sentCode ? (
+  return sentCode && !isEditingEmail ? (
     <SignInCodeStep
       sentCode={sentCode}
       onResend={() => sendCode(sentCode.email)}
       onSignedIn={finishSignIn}
-      onBack={() => setSentCode(null)}
+      onBack={() => setIsEditingEmail(true)}
     />
   ) : (
-    <SignInEmailStep onSubmit={sendCode} onBack={navigation.goBack} />
+    <SignInEmailStep
+      initialEmail={sentCode?.email}
+      onSubmit={submitEmail}
+      onBack={navigation.goBack}
+    />
   )
 }

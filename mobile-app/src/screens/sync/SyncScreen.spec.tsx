@@ -1,6 +1,10 @@
+import { editItems } from '@sixfold/vault-core/vault/itemOperations'
 import { act, screen, waitFor } from '@testing-library/react-native'
-import { SAMPLE_ITEMS } from '../../../../dev/sample-vault/sampleItems'
-import { SAMPLE_EMAIL } from '../../../../dev/sample-vault/seedSync'
+import {
+  buildOtpItem,
+  SAMPLE_ITEMS
+} from '../../../../dev/sample-vault/sampleItems'
+import { runInVault, SAMPLE_EMAIL } from '../../../../dev/sample-vault/seedSync'
 import type { SimulatedDevice } from '../../../../dev/stand-ins/simulatedDevice'
 import {
   launchUnlockedApp,
@@ -13,6 +17,7 @@ import {
   launchAndUnlock,
   openSyncScreen
 } from '../../../../test/support/syncedApp'
+import { createSyncedPeer } from '../../../../test/support/testSync'
 import { fill, press } from '../../../../test/support/userActions'
 
 async function launchSyncedApp(prepare?: (device: SimulatedDevice) => void) {
@@ -46,6 +51,25 @@ it('asks for sign-in after a 401, and syncs again afterwards', async () => {
   await fill('Six-digit code', device.server.getLatestCode(SAMPLE_EMAIL))
 
   expect(await findSyncStatus('Up to date')).toBeOnTheScreen()
+})
+
+it('links a conflict to the item’s history', async () => {
+  const device = await createSyncedDevice({ items: [buildOtpItem()] })
+  const otherPeer = await createSyncedPeer(device.server)
+  const { id } = otherPeer.session.items.listItems('otp')[0]!
+  await editItems(otherPeer.session, [id], { label: 'there' })
+  await otherPeer.runSync()
+  await runInVault(device, (session) =>
+    editItems(session, [id], { label: 'here' })
+  )
+  await launchAndUnlock(device)
+
+  await press('Review edits from two devices')
+  await press(/Compare in its history/)
+
+  expect(
+    await screen.findByRole('heading', { name: /History/ })
+  ).toBeOnTheScreen()
 })
 
 it('keeps the sync key hidden when the identity check is cancelled', async () => {

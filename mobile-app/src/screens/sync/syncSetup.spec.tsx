@@ -101,6 +101,15 @@ describe('sign-in', () => {
     expect(device.server.getLatestCode(SAMPLE_EMAIL)).not.toBe(firstCode)
   })
 
+  it('returns to the sent code when the address is submitted again', async () => {
+    await launchToCodeStep()
+
+    await press('Back')
+    await press('Email me a code')
+
+    expect(await screen.findByText('Check your email')).toBeOnTheScreen()
+  })
+
   it('returns to the code after a lock while the user reads the email', async () => {
     const device = await launchToCodeStep()
     const promptCount = device.biometrics.getPromptCount()
@@ -168,6 +177,22 @@ describe('a second phone', () => {
 
     expect(await screen.findAllByText('Demo')).toHaveLength(1)
   })
+})
+
+it('replaces a vault whose key is lost with the synced one', async () => {
+  const device = await createSyncedDevice({ items: [buildOtpItem()] })
+  device.keystore.loseKeys()
+  await launchApp(device)
+
+  await press('See what you can do')
+  await press(/^Restore from sync/)
+  await fill('Email address', SAMPLE_EMAIL)
+  await fill('Sync key', SAMPLE_SYNC_KEY)
+  await press('Continue')
+  await press(/Nothing to remember/, 'radio')
+  await press('Continue')
+
+  expect(await screen.findByText('Demo')).toBeOnTheScreen()
 })
 
 describe('a new phone', () => {

@@ -16,7 +16,10 @@ export function useContinueSetup(
 
   return async () => {
     try {
-      if (await hasRemoteVault(session, server)) openRoute('EnterSyncKey')
+      const hasVault = await hasRemoteVault(session, server)
+      // The user may have gone back during the request.
+      if (!navigation.isFocused()) return
+      if (hasVault) openRoute('EnterSyncKey')
       else if (isPremium(app)) openRoute('NewSyncKey', { isReplacement: false })
       else openRoute('Paywall')
     } catch (error) {
