@@ -36,7 +36,7 @@ const ZERO_SCORE_VAULT: VaultSeed = {
 const UNRATED_VAULT: VaultSeed = {
   items: Array.from({ length: 2000 }, (_, index) =>
     buildLoginItem({
-      password: String(index).padStart(64, '1'),
+      password: String(index).padStart(64, 'x'),
       siteHasNoTwoFactor: true
     })
   )

@@ -177,6 +177,21 @@ describe('the estimates', () => {
     expect(events.slice(0, 3)).toEqual(['estimate', 'timer', 'estimate'])
   })
 
+  it('are saved during a long run, so that a lock keeps most of them', async () => {
+    const { device, session } = await createLoginVault(
+      ...Array.from({ length: 150 }, () => ({}))
+    )
+    let estimateCount = 0
+    await new SecurityAudit(session, async () => () => {
+      if (++estimateCount === 120) session.lock()
+      return 100
+    }).update(() => {})
+
+    const { estimateEntropy } = await runAudit(await reopenVault(device))
+
+    expect(estimateEntropy).toHaveBeenCalledTimes(50)
+  })
+
   it('stop when the vault locks', async () => {
     const { session } = await createLoginVault({}, {}, {})
     const estimateEntropy = jest.fn(() => {

@@ -15,9 +15,9 @@ export type EntropyEstimator = (password: string) => number
 
 /** Half a frame at 60 Hz. A slice ends after the estimate that exceeds it. */
 const SLICE_DURATION_MS = 8
-const REPORT_INTERVAL_MS = 1000
-/** A lock discards the estimates since the last save. */
-const SAVE_INTERVAL_MS = 5000
+/** A checkpoint reports and saves, which visits every login. A fixed count keeps the whole run linear. */
+const MAX_CHECKPOINT_COUNT = 10
+const MIN_LOGINS_PER_CHECKPOINT = 100
 
 export async function loadEntropyEstimator(): Promise<EntropyEstimator> {
   return (await import('./estimateEntropy')).estimateEntropy
@@ -74,20 +74,27 @@ export class SecurityAudit {
     onReport: (report: SecurityReport) => void
   ): Promise<void> {
     const estimateEntropy = await this.loadEstimator()
-    const isSliceOver = createIntervalCheck(SLICE_DURATION_MS)
-    const isReportDue = createIntervalCheck(REPORT_INTERVAL_MS)
-    const isSaveDue = createIntervalCheck(SAVE_INTERVAL_MS)
+    const loginsPerCheckpoint = Math.max(
+      MIN_LOGINS_PER_CHECKPOINT,
+      Math.ceil(logins.length / MAX_CHECKPOINT_COUNT)
+    )
+    let sliceStartTime = Date.now()
 
-    for (const login of logins) {
+    for (const [index, login] of logins.entries()) {
+      if (index > 0 && index % loginsPerCheckpoint === 0) {
+        await this.saveResults()
+        onReport(this.buildReport())
+      }
+      if (Date.now() - sliceStartTime >= SLICE_DURATION_MS) {
+        await yieldToEventLoop()
+        sliceStartTime = Date.now()
+      }
       if (this.session.isLocked) return
       this.results.entropyBits[login.id] = createPasswordResult(
         login,
         Math.floor(estimateEntropy(login.password))
       )
       this.hasUnsavedResults = true
-      if (isReportDue()) onReport(this.buildReport())
-      if (isSaveDue()) await this.saveResults()
-      if (isSliceOver()) await yieldToEventLoop()
     }
   }
 
@@ -109,15 +116,5 @@ export class SecurityAudit {
       recordedIssues: omitAbsentItems(session, results.recordedIssues)
     }))
     this.hasUnsavedResults = false
-  }
-}
-
-/** The returned function is true at most once in each `intervalMs`. */
-function createIntervalCheck(intervalMs: number): () => boolean {
-  let startTime = Date.now()
-  return () => {
-    if (Date.now() - startTime < intervalMs) return false
-    startTime = Date.now()
-    return true
   }
 }

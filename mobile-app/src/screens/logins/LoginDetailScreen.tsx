@@ -27,6 +27,7 @@ import { HistoryRow } from '../items/HistoryRow'
 import { ItemHeader } from '../items/ItemHeader'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 import { CopyButton } from '../notes/CopyButton'
+import { TravelSafeRow } from '../travel/TravelSafeRow'
 import { formatPasswordAge } from './formatPasswordAge'
 import { PasswordIssueBanner } from './PasswordIssueBanner'
 import { WebsiteRow } from './WebsiteRow'
@@ -99,6 +100,7 @@ function LoginDetail({ login }: { login: Login }) {
               onPress={() => navigation.navigate('PasswordHistory', { id })}
             />
           )}
+          <TravelSafeRow item={login} />
           <HistoryRow item={login} />
           <DeleteItemRow item={login} />
         </Card>

@@ -94,7 +94,7 @@ function IssueRow({
   kind: IssueKind
   report: SecurityReport
 }) {
-  const { t } = useLingui()
+  const { t, i18n } = useLingui()
   const navigation = useVaultNavigation()
   const { icon, tone, label } = ISSUE_APPEARANCES[kind]
   const loginCount = report.issueCounts[kind]
@@ -105,8 +105,12 @@ function IssueRow({
     pointCount > 0 &&
       report.score > 0 &&
       plural(pointCount, { one: '−# point', other: '−# points' }),
-    fixedCount > 0 && t`${fixedCount} fixed`,
-    uncheckedCount > 0 && t`${uncheckedCount} not checked yet`
+    fixedCount > 0 && plural(fixedCount, { one: '# fixed', other: '# fixed' }),
+    uncheckedCount > 0 &&
+      plural(uncheckedCount, {
+        one: '# not checked yet',
+        other: '# not checked yet'
+      })
   ]
   return (
     <ListRow
@@ -115,7 +119,7 @@ function IssueRow({
       }
       title={t(label)}
       subtitle={details.filter(Boolean).join(' · ')}
-      value={String(loginCount)}
+      value={i18n.number(loginCount)}
       onPress={() => navigation.navigate('SecurityIssues', { kind })}
     />
   )

@@ -9,6 +9,7 @@ import { editItems } from '@sixfold/vault-core/vault/itemOperations'
 import { useMemo, useState } from 'react'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
+import { LoadingState } from '../../components/LoadingState'
 import { Screen } from '../../components/Screen'
 import { showToast } from '../../components/Toast'
 import { useAsyncAction } from '../../components/useAsyncAction'
@@ -54,7 +55,11 @@ export function SecurityIssuesScreen() {
   if (report.issueCounts[kind] === 0)
     return (
       <Screen title={title} onBack={navigation.goBack}>
-        <NoIssues kind={kind} uncheckedCount={report.uncheckedCount} />
+        {kind === 'weak' && report.unratedCount > 0 ? (
+          <LoadingState message={t`Rating your passwords…`} />
+        ) : (
+          <NoIssues kind={kind} uncheckedCount={report.uncheckedCount} />
+        )}
       </Screen>
     )
 
