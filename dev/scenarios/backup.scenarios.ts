@@ -33,6 +33,7 @@ async function fillPassphrase(steps: ScenarioSteps) {
   await steps.press('Create a backup')
   await steps.fill('Backup passphrase', PASSPHRASE)
   await steps.fill('Type it again', PASSPHRASE)
+  await steps.findText(/ bits$/)
 }
 
 async function saveBackup(steps: ScenarioSteps) {

@@ -5,6 +5,7 @@ import type { Scenario } from './scenario'
 import type { ScenarioSteps } from './scenarioSteps'
 
 const SECRET = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ'
+const ISSUERS = ['Dropbox', 'Figma', 'GitLab', 'Reddit', 'Shopify']
 
 function buildAegisEntry(
   issuer: string,
@@ -76,7 +77,10 @@ async function openScanner(steps: ScenarioSteps) {
 
 function createTransferCodes({ device }: ScenarioSteps): string[] {
   const entries = Array.from({ length: 21 }, (_, index) => ({
-    ...buildOtpItem({ issuer: `Service ${index + 1}`, label: 'ann' }).content,
+    ...buildOtpItem({
+      issuer: ISSUERS[index % ISSUERS.length],
+      label: `ann.${index + 1}@example.com`
+    }).content,
     id: '',
     updatedAt: 0,
     counter: 0,

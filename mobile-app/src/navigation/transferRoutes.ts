@@ -5,6 +5,7 @@ import { ExportScreen } from '../screens/export/ExportScreen'
 import { ImportFileScreen } from '../screens/import/ImportFileScreen'
 import { ImportScreen } from '../screens/import/ImportScreen'
 import { ScanTransferScreen } from '../screens/import/ScanTransferScreen'
+import { blockInTravelMode } from '../screens/travel/blockInTravelMode'
 import type { RouteComponents } from './routeComponents'
 
 export type TransferRouteParams = {
@@ -21,8 +22,8 @@ export const transferRoutes: RouteComponents<TransferRouteParams> = {
   Import: ImportScreen,
   ScanTransfer: ScanTransferScreen,
   ImportFile: ImportFileScreen,
-  Backup: BackupScreen,
-  CreateBackup: CreateBackupScreen,
+  Backup: blockInTravelMode(BackupScreen),
+  CreateBackup: blockInTravelMode(CreateBackupScreen),
   RestoreBackup: RestoreBackupScreen,
-  Export: ExportScreen
+  Export: blockInTravelMode(ExportScreen)
 }

@@ -76,12 +76,22 @@ export function ScanCodeScreen() {
       contentStyle={styles.content}
       footer={
         <>
-          <Button
-            variant="text"
-            icon="link-variant"
-            label={t`Paste a link`}
-            onPress={sources.pasteLink}
-          />
+          <ButtonRow>
+            <Button
+              variant="text"
+              icon="link-variant"
+              label={t`Paste a link`}
+              onPress={sources.pasteLink}
+            />
+            {!params.callerRouteKey && (
+              <Button
+                variant="text"
+                icon="tray-arrow-down"
+                label={t`Import`}
+                onPress={() => navigation.replace('Import')}
+              />
+            )}
+          </ButtonRow>
           <ButtonRow>
             <Button
               variant="secondary"

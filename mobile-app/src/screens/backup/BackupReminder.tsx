@@ -12,6 +12,7 @@ import { useVaultNavigation } from '../../navigation/vaultNavigation'
 import { useSession } from '../../stores/scopes'
 import { useIsSyncUpToDate } from '../../stores/syncStore'
 import { createThemedStyles, radii, sizes, spacing } from '../../theme'
+import { useIsTravelModeOn } from '../travel/useTravelMode'
 import { useBackupStatus } from './useBackupStatus'
 
 /** One line on the home screen while the vault has changes that exist nowhere else. */
@@ -23,12 +24,18 @@ export function BackupReminder() {
   const { clock } = session.device
   const { status, hasNewChanges } = useBackupStatus()
   const isSynced = useIsSyncUpToDate()
+  const isTravelling = useIsTravelModeOn()
   const [snoozeReminder] = useAsyncAction(() =>
     session.updateDocument(BACKUP_STATUS, () => ({
       reminderDismissedAt: clock.getTime()
     }))
   )
-  if (!hasNewChanges || isSynced || isReminderSnoozed(status, clock.getTime()))
+  if (
+    !hasNewChanges ||
+    isSynced ||
+    isTravelling ||
+    isReminderSnoozed(status, clock.getTime())
+  )
     return null
 
   return (

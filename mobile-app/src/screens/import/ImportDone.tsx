@@ -23,7 +23,14 @@ export function summarizeImport(
   const premiumCount = plannedItems.filter(
     ({ status }) => status === 'premium'
   ).length
+  const savedIds = new Set(savedItems.map(({ id }) => id))
+  const hasUnsavedUnusualCode = plannedItems.some(
+    ({ status, item }) => status === 'unusual' && !savedIds.has(item.id)
+  )
   return {
+    isIncomplete:
+      hasUnsavedUnusualCode ||
+      premiumCount + result.skippedRows.length + result.missingBatchCount > 0,
     savedCount: savedItems.length,
     unselectedCount: plannedItems.length - savedItems.length - premiumCount,
     premiumCount,
@@ -78,7 +85,7 @@ export function ImportDone({
           other: '# items imported'
         })}
         message={
-          premiumCount + skippedCount > 0
+          summary.isIncomplete
             ? t`Some items stayed behind, so keep your old app for now.`
             : t`Try signing in somewhere before you remove your old app.`
         }
