@@ -5,6 +5,7 @@ import type { SimulatedDevice } from '../stand-ins/simulatedDevice'
 export function SystemUi({ device }: { device: SimulatedDevice }) {
   const lifecycle = useStore(device.appLifecycle.store).state
   const prompt = useStore(device.biometrics.prompt.store).request
+  const sheetRequest = useStore(device.credentialProvider.store).request
   const photoRequest = useStore(device.qrScanner.photoPicker.store).request
   const fileRequest = useStore(device.files.picker.store).request
 
@@ -22,7 +23,7 @@ export function SystemUi({ device }: { device: SimulatedDevice }) {
       {fileRequest && (
         <SystemDialog title="Files" hint="Choose a file in the panel." />
       )}
-      {lifecycle === 'background' && (
+      {lifecycle === 'background' && !sheetRequest && (
         <div className="home-screen">
           <button onClick={device.appLifecycle.moveToForeground}>
             Open Sixfold

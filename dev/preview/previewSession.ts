@@ -4,6 +4,7 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url'
 import { createStore } from 'zustand/vanilla'
 import { webTransport } from '../../mobile-app/src/adapters/webTransport'
 import { SAMPLE_ITEMS_WITH_LOGINS } from '../sample-vault/sampleLogins'
+import { SAMPLE_PASSKEYS } from '../sample-vault/samplePasskeys'
 import { seedPremium } from '../sample-vault/seedPremium'
 import { seedVault } from '../sample-vault/seedVault'
 import {
@@ -87,7 +88,9 @@ export async function createPreviewSession() {
     eraseDevice: () => launchWithManualPrompts(createDevice()),
     async loadSampleVault() {
       const device = createDevice()
-      await seedVault(device, { items: SAMPLE_ITEMS_WITH_LOGINS })
+      await seedVault(device, {
+        items: [...SAMPLE_ITEMS_WITH_LOGINS, ...SAMPLE_PASSKEYS]
+      })
       await seedPremium(device)
       // Approves the prompt of the first unlock.
       device.biometrics.prompt.answer('success')

@@ -4,11 +4,13 @@ import { startBreachMonitor } from './breachStore'
 import { getDraftStore } from './draftStore'
 import { watchPurchases } from './purchases'
 import type { SessionScope } from './scopes'
+import { startSuggestions } from './suggestions'
 import { startSync } from './syncStore'
 import { startWidgetPublisher } from './widgetStore'
 
 /** The work that follows each unlock, once the first screen has rendered. */
 export async function startSessionTasks(scope: SessionScope): Promise<void> {
+  startSuggestions(scope)
   startWidgetPublisher(scope)
   startSync(scope)
   watchPurchases(scope)

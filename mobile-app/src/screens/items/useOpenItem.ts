@@ -6,7 +6,7 @@ import { useVaultNavigation } from '../../navigation/vaultNavigation'
 const DETAIL_ROUTES = {
   otp: 'CodeDetail',
   login: 'LoginDetail',
-  passkey: 'ItemHistory',
+  passkey: 'PasskeyDetail',
   note: 'NoteDetail'
 } as const
 

@@ -64,6 +64,11 @@ export function SettingsScreen() {
         />
       </Section>
       <Section label={t`Outside the app`}>
+        <ListRow
+          icon="form-textbox-password"
+          title={t`AutoFill and passkeys`}
+          onPress={() => navigation.navigate('AutofillSettings')}
+        />
         <WidgetsSettingsRow />
       </Section>
       <AppearanceSection />
