@@ -1,5 +1,7 @@
 import { markCodeUsed } from '@sixfold/vault-core/notes/backupCodes'
 import { SyncError } from '@sixfold/vault-core/sync/syncError'
+import { isHiddenRecord } from '@sixfold/vault-core/travel/travelChanges'
+import { isTravelModeOn } from '@sixfold/vault-core/travel/travelState'
 import { createNoteContent } from '@sixfold/vault-core/vault/itemContent'
 import {
   addItem,
@@ -39,7 +41,8 @@ const editArbitrary = fc.record({
     'trash',
     'purge',
     'advanceCounter',
-    'useCode'
+    'useCode',
+    'toggleTravelSafe'
   ),
   targetIndex: fc.nat(11)
 })
@@ -66,7 +69,8 @@ const stepArbitrary = fc.oneof(
         'concurrentSync'
       ),
       path: fc.constantFrom('sync/get', 'sync/put'),
-      edit: editArbitrary
+      edit: editArbitrary,
+      togglesTravelMode: fc.nat(3).map((value) => value === 0)
     })
   },
   fc.record({
@@ -112,28 +116,35 @@ async function runSimulation(steps: Step[]) {
   ]
   const serverSnapshots = [getStoredVault(server)]
   let editCount = 0
+  let removalCount = 0
+  const hiddenRecordsAfterSync: VaultRecord[] = []
 
   const writeLogs = peers.map(({ session }) => {
     const log = session.listRecords()
-    session.subscribe(({ recordIds }) =>
-      log.push(...recordIds.map((id) => session.getRecord(id)!))
-    )
+    session.subscribe(({ recordIds }) => {
+      const records = recordIds.flatMap((id) => session.getRecord(id) ?? [])
+      log.push(...records)
+      removalCount += recordIds.length - records.length
+    })
     return log
   })
 
   async function applyEdit({ session }: Peer, { type, targetIndex }: Edit) {
     const title = `Edit ${++editCount}`
     if (type === 'add') return noteIds.push(await addTestNote(session, title))
-    if (type === 'advanceCounter') return incrementCounter(session, hotpId)
+    if (type === 'advanceCounter')
+      return session.getRecord(hotpId) && incrementCounter(session, hotpId)
     if (type === 'useCode')
-      return markCodeUsed(
-        session,
-        codesId,
-        CODE_IDS[targetIndex % CODE_IDS.length]!
+      return (
+        session.getRecord(codesId) &&
+        markCodeUsed(session, codesId, CODE_IDS[targetIndex % CODE_IDS.length]!)
       )
 
     const id = noteIds[targetIndex % noteIds.length]!
-    if (!session.items.getItem(id)) return
+    const item = session.items.getItem(id)
+    if (!item) return
+    if (type === 'toggleTravelSafe')
+      return editItems(session, [id], { travelSafe: !item.travelSafe })
     if (type === 'rename') return editItems(session, [id], { title })
     return type === 'trash'
       ? trashItem(session, id)
@@ -156,10 +167,16 @@ async function runSimulation(steps: Step[]) {
     } else if (step.fault !== 'none')
       server.addFault({ type: step.fault }, scope)
 
-    await peer.runSync().catch((error: unknown) => {
+    const transition = isTravelModeOn(peer.session) ? 'leave' : 'enter'
+    const travelTransition = step.togglesTravelMode ? transition : undefined
+    await peer.runSync({ travelTransition }).catch((error: unknown) => {
       if (!(error instanceof SyncError && error.code === 'unreachable'))
         throw error
     })
+    if (step.fault === 'none' && isTravelModeOn(peer.session))
+      hiddenRecordsAfterSync.push(
+        ...peer.session.listRecords().filter(isHiddenRecord)
+      )
     server.clearFaults()
     serverSnapshots.push(getStoredVault(server))
   }
@@ -170,16 +187,21 @@ async function runSimulation(steps: Step[]) {
     if (step.type === 'sync') await applySync(step)
     if (step.type === 'skewClock')
       peer.device.clock.setTime(Date.now() + step.offsetMs)
-    if (step.type === 'rollBack')
+    // In travel mode the server can hold a record's only copy, which a rollback would take with it.
+    const isAnyTravelling = peers.some(({ session }) => isTravelModeOn(session))
+    if (step.type === 'rollBack' && !isAnyTravelling)
       server.setVault(
         SAMPLE_EMAIL,
         serverSnapshots[step.snapshotIndex % serverSnapshots.length]!
       )
   }
-  for (const peer of [...peers, ...peers]) await peer.runSync()
+  for (const peer of [...peers, ...peers])
+    await peer.runSync({ travelTransition: 'leave' })
 
   return {
     writeLogs,
+    removalCount,
+    hiddenRecordsAfterSync,
     deviceRecords: peers.map(({ session }) => indexById(session.listRecords())),
     serverRecords: indexById(readStoredPayload(server).records)
   }
@@ -233,6 +255,18 @@ beforeAll(async () => {
 it('ends with the same records on every device and on the server', () => {
   for (const { deviceRecords, serverRecords } of outcomes)
     expect(deviceRecords).toEqual([serverRecords, serverRecords, serverRecords])
+})
+
+it('removes records for travel mode in most runs', () => {
+  const travelOutcomes = outcomes.filter(({ removalCount }) => removalCount > 0)
+
+  expect(travelOutcomes.length).toBeGreaterThan(RUN_COUNT / 2)
+})
+
+it('leaves no hidden record on a travelling device after an undisturbed sync', () => {
+  expect(outcomes.flatMap((outcome) => outcome.hiddenRecordsAfterSync)).toEqual(
+    []
+  )
 })
 
 it('never lowers an HOTP counter', () => {

@@ -5,6 +5,7 @@ import { SignInScreen } from '../screens/sync/SignInScreen'
 import { SyncKeyScreen } from '../screens/sync/SyncKeyScreen'
 import { SyncScreen } from '../screens/sync/SyncScreen'
 import { AddDeviceScreen } from '../screens/sync/AddDeviceScreen'
+import { blockInTravelMode } from '../screens/travel/blockInTravelMode'
 import type { RouteComponents } from './routeComponents'
 
 export type SyncRouteParams = {
@@ -21,9 +22,9 @@ export type SyncRouteParams = {
 export const syncRoutes: RouteComponents<SyncRouteParams> = {
   Sync: SyncScreen,
   SignIn: SignInScreen,
-  NewSyncKey: NewSyncKeyScreen,
+  NewSyncKey: blockInTravelMode(NewSyncKeyScreen),
   EnterSyncKey: EnterSyncKeyScreen,
   LostSyncKey: LostSyncKeyScreen,
-  AddDevice: AddDeviceScreen,
-  SyncKey: SyncKeyScreen
+  AddDevice: blockInTravelMode(AddDeviceScreen),
+  SyncKey: blockInTravelMode(SyncKeyScreen)
 }

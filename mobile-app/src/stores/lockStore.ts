@@ -10,7 +10,9 @@ import {
   unlockWithBiometrics,
   unlockWithPassword,
   type BiometricUnlockFailure,
+  type LocationRefusal,
   type UnlockMethods,
+  type UnlockOptions,
   type UnlockSuccess
 } from '@sixfold/vault-core/unlock/unlockVault'
 import { isVaultError } from '@sixfold/vault-core/vault/vaultError'
@@ -34,8 +36,12 @@ export type LockPhase =
   | { name: 'locked'; methods: UnlockMethods; isLockedByUser: boolean }
   | { name: 'unlocked'; scope: SessionScope; method: UnlockMethod }
 
+/** The location lock's part in the latest attempt. Null until a key has been accepted, so that it reveals no setting. */
+export type LocationStatus = 'locating' | LocationRefusal['reason'] | null
+
 interface LockState {
   phase: LockPhase
+  locationStatus: LocationStatus
   followUp: UnlockFollowUp | null
   setFollowUp(followUp: UnlockFollowUp | null): void
   /** Opens the database and shows onboarding or the lock screen. */
@@ -43,8 +49,10 @@ interface LockState {
   createVault(options: CreateVaultOptions): Promise<CreateVaultResult>
   unlockWithPassword(
     password: string
-  ): Promise<UnlockSuccess | PasswordRejection>
-  unlockWithBiometrics(): Promise<UnlockSuccess | BiometricUnlockFailure>
+  ): Promise<UnlockSuccess | PasswordRejection | LocationRefusal>
+  unlockWithBiometrics(): Promise<
+    UnlockSuccess | BiometricUnlockFailure | LocationRefusal
+  >
   lock(cause: 'user' | 'system'): void
 }
 
@@ -74,8 +82,11 @@ export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
   }
 
   function enterSession(session: VaultSession, method: UnlockMethod): void {
-    const { phase } = get()
+    const { phase, followUp } = get()
     set({
+      // Without a keystore slot, the follow-up is about another vault's.
+      followUp: session.getHeader().keystoreSlot ? followUp : null,
+      locationStatus: null,
       phase: {
         name: 'unlocked',
         scope: { app, services: app.services, session },
@@ -85,8 +96,31 @@ export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
     if (phase.name === 'unlocked') phase.scope.session.lock()
   }
 
+  async function runUnlock<
+    Failure extends PasswordRejection | BiometricUnlockFailure
+  >(
+    method: UnlockMethod,
+    unlock: (
+      options: UnlockOptions
+    ) => Promise<UnlockSuccess | LocationRefusal | Failure>
+  ): Promise<UnlockSuccess | LocationRefusal | Failure> {
+    try {
+      const result = await unlock({
+        onLocating: () => set({ locationStatus: 'locating' })
+      })
+      if (result.status === 'success') enterSession(result.session, method)
+      if (result.status === 'locationRefused')
+        set({ locationStatus: result.reason })
+      return result
+    } catch (error) {
+      set({ locationStatus: null })
+      throw error
+    }
+  }
+
   return {
     phase: { name: 'starting' },
+    locationStatus: null,
     followUp: null,
 
     setFollowUp: (followUp) => set({ followUp }),
@@ -105,19 +139,17 @@ export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
       return result
     },
 
-    async unlockWithPassword(password) {
-      const result = await unlockWithPassword(getVaultDevice(app), password)
-      if (result.status === 'success') enterSession(result.session, 'password')
-      return result
-    },
+    unlockWithPassword: (password) =>
+      runUnlock<PasswordRejection>('password', (options) =>
+        unlockWithPassword(getVaultDevice(app), password, options)
+      ),
 
     async unlockWithBiometrics() {
-      const result = await unlockWithBiometrics(
-        getVaultDevice(app),
-        createAuthenticationPrompt(t`Unlock Sixfold`)
+      const prompt = createAuthenticationPrompt(t`Unlock Sixfold`)
+      const result = await runUnlock<BiometricUnlockFailure>(
+        'biometrics',
+        (options) => unlockWithBiometrics(getVaultDevice(app), prompt, options)
       )
-      if (result.status === 'success')
-        enterSession(result.session, 'biometrics')
       if (result.status === 'keyLost') set({ followUp: 'repairBiometrics' })
       return result
     },
@@ -132,10 +164,17 @@ export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
   }
 })
 
-export function useLockActions(): Omit<LockState, 'phase' | 'followUp'> {
+export function useLockActions(): Omit<
+  LockState,
+  'phase' | 'followUp' | 'locationStatus'
+> {
   return getLockStore(useAppScope()).getState()
 }
 
 export function useLockPhase(): LockPhase {
   return useAppStore(getLockStore, (state) => state.phase)
+}
+
+export function useLocationStatus(): LocationStatus {
+  return useAppStore(getLockStore, (state) => state.locationStatus)
 }

@@ -1,3 +1,5 @@
+import { buildTravelChanges, isHiddenRecord } from '../travel/travelChanges'
+import { isTravelModeOn } from '../travel/travelState'
 import { createDocumentWrite } from '../vault/documents'
 import type { VaultRecord } from '../vault/records'
 import type { VaultSession } from '../vault/VaultSession'
@@ -29,6 +31,8 @@ export interface SyncOptions {
   overwritesDamagedBlob?: boolean
   /** Allows the time of a first download, in case another device has made the blob much larger. */
   extendsTimeout?: boolean
+  /** Travel mode ends in the transaction that stores the download, and begins in the one that follows the upload. */
+  travelTransition?: 'enter' | 'leave'
 }
 
 /** What the server held when the run ended. */
@@ -69,6 +73,7 @@ export class SyncRun {
     const { checkpoint, pendingSyncKey } = this.setup
     const needsBlob =
       this.options.forcesDownload ||
+      this.options.travelTransition !== undefined ||
       pendingSyncKey !== null ||
       hasUnsyncedChanges(this.session)
     const ifNoneMatch = needsBlob ? undefined : checkpoint?.etag
@@ -113,9 +118,10 @@ export class SyncRun {
     try {
       return openRemoteVault(this.server, this.setup.syncKey, downloaded)
     } catch (error) {
-      const { overwritesDamagedBlob } = this.options
-      if (!overwritesDamagedBlob || !isSyncError(error, 'damaged_blob'))
-        throw error
+      // In travel mode this device has only part of the vault.
+      const canOverwrite =
+        this.options.overwritesDamagedBlob && !isTravelModeOn(this.session)
+      if (!canOverwrite || !isSyncError(error, 'damaged_blob')) throw error
       return createEmptyRemoteVault(downloaded.etag)
     }
   }
@@ -129,7 +135,18 @@ export class SyncRun {
         payload.records
       )
       const isRolledBack = payload.revision < (state.checkpoint?.revision ?? 0)
-      if (changedRecords.length === 0 && !isRolledBack) return {}
+      const isTravelling =
+        isTravelModeOn(this.session) &&
+        this.options.travelTransition !== 'leave'
+      const travel = buildTravelChanges(
+        this.session,
+        payload.records,
+        isTravelling
+      )
+      const records = isTravelling
+        ? changedRecords.filter((record) => !isHiddenRecord(record))
+        : changedRecords
+      if (records.length === 0 && !isRolledBack) return travel
 
       const stateWrite = createDocumentWrite(SYNC_STATE, {
         ...state,
@@ -138,14 +155,18 @@ export class SyncRun {
         ],
         wasRolledBack: state.wasRolledBack || isRolledBack
       })
-      return { records: changedRecords, documents: [stateWrite] }
+      return {
+        ...travel,
+        records,
+        documents: [...travel.documents, stateWrite]
+      }
     })
   }
 
   private async uploadLocalRecords(
     remote: RemoteVault
   ): Promise<ConfirmedCopy> {
-    const { checkpoint, syncKey, pendingSyncKey } = this.getCurrentState()
+    const { checkpoint, pendingSyncKey } = this.getCurrentState()
     const localRecords = this.session.listRecords()
     const mergedRecords = mergeUpload(remote.payload.records, localRecords)
 
@@ -164,20 +185,44 @@ export class SyncRun {
       })
     }
 
+    await this.storeCheckpoint(confirmed, localRecords)
+    return { etag: confirmed.etag, records: confirmed.payload.records }
+  }
+
+  /** `uploadedRecords` are the local records that `confirmed` contains. In travel mode, the hidden ones now leave. */
+  private storeCheckpoint(
+    { etag, blobByteCount, payload }: RemoteVault,
+    uploadedRecords: VaultRecord[]
+  ): Promise<void> {
     const { clock, crypto } = this.session.device
-    const { etag, blobByteCount, payload } = confirmed
-    await this.updateState({
-      syncKey: pendingSyncKey ?? syncKey,
-      pendingSyncKey: null,
-      checkpoint: {
-        etag: etag!,
-        blobByteCount,
-        revision: payload.revision,
-        fingerprint: computeFingerprint(crypto, localRecords),
-        syncedAt: clock.getTime()
-      }
+    return this.session.commit(() => {
+      const state = this.getCurrentState()
+      const isTravelling =
+        isTravelModeOn(this.session) ||
+        this.options.travelTransition === 'enter'
+      const travel = buildTravelChanges(
+        this.session,
+        payload.records,
+        isTravelling
+      )
+      const removedIds = new Set(travel.removedRecordIds)
+      const stateWrite = createDocumentWrite(SYNC_STATE, {
+        ...state,
+        syncKey: state.pendingSyncKey ?? state.syncKey,
+        pendingSyncKey: null,
+        checkpoint: {
+          etag: etag!,
+          blobByteCount,
+          revision: payload.revision,
+          fingerprint: computeFingerprint(
+            crypto,
+            uploadedRecords.filter(({ id }) => !removedIds.has(id))
+          ),
+          syncedAt: clock.getTime()
+        }
+      })
+      return { ...travel, documents: [...travel.documents, stateWrite] }
     })
-    return { etag, records: payload.records }
   }
 
   private getCredentials(): VaultCredentials {

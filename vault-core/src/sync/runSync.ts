@@ -1,3 +1,4 @@
+import { eraseRemovalTraces } from '../travel/eraseRemovalTraces'
 import type { VaultSession } from '../vault/VaultSession'
 import { deleteSignInToken, readSignInToken } from './signInToken'
 import { isSyncError } from './syncError'
@@ -11,6 +12,19 @@ export async function runSync(
   session: VaultSession,
   server: SyncServer,
   options: SyncOptions = {}
+): Promise<ConfirmedCopy> {
+  try {
+    return await runUntilConfirmed(session, server, options)
+  } finally {
+    // It also follows a failed run, so an offline unlock completes it. After a failure here, the next run repeats it.
+    await eraseRemovalTraces(session).catch(() => {})
+  }
+}
+
+async function runUntilConfirmed(
+  session: VaultSession,
+  server: SyncServer,
+  options: SyncOptions
 ): Promise<ConfirmedCopy> {
   const token = await readSignInToken(session)
   for (let attemptCount = 1; ; attemptCount++) {

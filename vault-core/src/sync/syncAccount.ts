@@ -1,3 +1,4 @@
+import { assertTravelModeOff } from '../travel/travelState'
 import type { VaultSession } from '../vault/VaultSession'
 import { downloadBlob } from './remoteVault'
 import {
@@ -26,6 +27,8 @@ export async function signIn(
   body: { email: string; code: string }
 ): Promise<void> {
   const { email } = body
+  if (email !== session.getDocument(SYNC_STATE).email)
+    assertTravelModeOff(session, 'signIn with another email')
   const { token } = await callServer(server, (client, signal) =>
     client.auth.verifyCode({ body }, { signal })
   )
@@ -37,7 +40,10 @@ export async function signIn(
 
 /** Forgets the account and the sync key. The records stay, on this device and on the server. */
 export async function signOut(session: VaultSession): Promise<void> {
-  await session.updateDocument(SYNC_STATE, () => SYNC_STATE.defaultValue)
+  await session.updateDocument(SYNC_STATE, () => {
+    assertTravelModeOff(session, 'signOut')
+    return SYNC_STATE.defaultValue
+  })
   await deleteSignInToken(session)
 }
 
@@ -79,6 +85,7 @@ export async function deleteAccount(
   server: SyncServer,
   language: string
 ): Promise<number | null> {
+  assertTravelModeOff(session, 'deleteAccount')
   const { token } = await readAccount(session)
   const { syncKey } = session.getDocument(SYNC_STATE)
   const requestDeletion = (syncToken?: string) =>

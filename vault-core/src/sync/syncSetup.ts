@@ -1,3 +1,4 @@
+import { assertTravelModeOff } from '../travel/travelState'
 import { createDocumentWrite } from '../vault/documents'
 import type { VaultContent } from '../vault/storage/envelopeTables'
 import type { VaultSession } from '../vault/VaultSession'
@@ -26,6 +27,7 @@ export function beginKeyReplacement(
   newSyncKey: SyncKey
 ): Promise<void> {
   return session.updateDocument(SYNC_STATE, ({ pendingSyncKey }) => {
+    assertTravelModeOff(session, 'beginKeyReplacement')
     // The server may have accepted the pending key already.
     if (pendingSyncKey !== null)
       throw new SyncError('setup_changed', 'pendingSyncKey is already set')

@@ -5,7 +5,9 @@ import type {
 import type { KeyProtection, PasswordWrap } from '../vault/storage/vaultTable'
 import { VaultError } from '../vault/vaultError'
 import type { VaultSession } from '../vault/VaultSession'
+import { eraseVaultsAbove } from './eraseVaults'
 import { createKeystoreSlot, discardKeystoreSlot } from './keystoreSlots'
+import { getPasswordDependency } from './passwordRequirement'
 import { wrapVaultKey } from './passwordWrap'
 
 /** Anything but `success` leaves the unlock methods as they were. */
@@ -33,6 +35,7 @@ export async function setMasterPassword(
   return 'success'
 }
 
+/** Also erases the vaults above this one, since a decoy is opened from the password field. */
 export async function removeMasterPassword(
   session: VaultSession,
   prompt: AuthenticationPrompt
@@ -43,6 +46,12 @@ export async function removeMasterPassword(
       'cannot remove the password while biometric unlock is off'
     )
   }
+  const dependency = getPasswordDependency(session)
+  if (dependency)
+    throw new VaultError(
+      'password_required',
+      `cannot remove the password while ${dependency} is on`
+    )
   return saveWithNewSlot(session, null, prompt)
 }
 
@@ -78,6 +87,7 @@ async function saveWithNewSlot(
     })
   )
   if (typeof keystoreSlot === 'string') return keystoreSlot
+  if (!passwordWrap) await eraseVaultsAbove(session)
   // If this fails the slot is left in place: after an I/O error, the commit may have happened.
   await saveKeyProtection(session, { passwordWrap, keystoreSlot })
   return 'success'

@@ -1,3 +1,10 @@
+import { checkZones, UNLOCK_FIX_TIMEOUT_MS } from '../location/checkZones'
+import { isLocationLockOn } from '../location/locationLock'
+import {
+  SAFE_ZONES,
+  type LocationProblem,
+  type ZoneVerdict
+} from '../location/safeZones'
 import type {
   AuthenticationFailure,
   AuthenticationPrompt
@@ -27,14 +34,28 @@ export type BiometricUnlockFailure = {
   status: AuthenticationFailure | 'keyLost'
 }
 
-/** What the lock screen offers. Null when the device has no vault. */
+/** The key was right, but the location lock refused. A `LocationProblem` refuses biometrics only. */
+export interface LocationRefusal {
+  status: 'locationRefused'
+  reason: 'outside' | LocationProblem
+}
+
+export interface UnlockOptions {
+  /** Called when the key is accepted and the wait for a position begins. */
+  onLocating?: () => void
+}
+
+/**
+ * What the lock screen offers. Null when the device has no vault. `hasPassword` is that of the highest vault: a
+ * password field that outlived the removal of a decoy's password would reveal the vault below.
+ */
 export async function readUnlockMethods(
   device: VaultDevice
 ): Promise<UnlockMethods | null> {
   const headers = await readVaultHeaders(device.connection)
   if (headers.length === 0) return null
   return {
-    hasPassword: headers.some((header) => header.passwordWrap),
+    hasPassword: headers.at(-1)!.passwordWrap !== null,
     hasBiometrics: headers.some((header) => header.keystoreSlot)
   }
 }
@@ -42,8 +63,9 @@ export async function readUnlockMethods(
 /** Tries every vault concurrently and waits for all. If several accept the password, the lowest index opens. */
 export async function unlockWithPassword(
   device: VaultDevice,
-  password: string
-): Promise<UnlockSuccess | PasswordRejection> {
+  password: string,
+  options: UnlockOptions = {}
+): Promise<UnlockSuccess | PasswordRejection | LocationRefusal> {
   const headers = await readVaultHeaders(device.connection)
   const attempt = await runPasswordAttempt(device, async () => {
     const keys = await Promise.all(
@@ -70,15 +92,17 @@ export async function unlockWithPassword(
   return openSession(
     device,
     header,
-    new VaultCipher(device.crypto, header.id, key)
+    new VaultCipher(device.crypto, header.id, key),
+    { ...options, isPasswordVerified: true }
   )
 }
 
 /** Opens the highest vault that has biometric unlock, so that switching it on inside a decoy never opens a lower vault. */
 export async function unlockWithBiometrics(
   device: VaultDevice,
-  prompt: AuthenticationPrompt
-): Promise<UnlockSuccess | BiometricUnlockFailure> {
+  prompt: AuthenticationPrompt,
+  options: UnlockOptions = {}
+): Promise<UnlockSuccess | BiometricUnlockFailure | LocationRefusal> {
   const headers = await readVaultHeaders(device.connection)
   const header = headers.filter((candidate) => candidate.keystoreSlot).at(-1)
   if (!header?.keystoreSlot) return { status: 'keyLost' }
@@ -90,7 +114,10 @@ export async function unlockWithBiometrics(
   const cipher = new VaultCipher(device.crypto, header.id, result.key)
   if (!cipher.openJson('key-check', '', header.keyCheck))
     return { status: 'keyLost' }
-  return openSession(device, header, cipher)
+  return openSession(device, header, cipher, {
+    ...options,
+    isPasswordVerified: false
+  })
 }
 
 /** Checks the open vault's own master password, under the shared throttle. */
@@ -112,14 +139,36 @@ export async function verifyMasterPassword(
 async function openSession(
   device: VaultDevice,
   header: VaultHeader,
-  cipher: VaultCipher
-): Promise<UnlockSuccess> {
+  cipher: VaultCipher,
+  {
+    isPasswordVerified,
+    onLocating
+  }: UnlockOptions & { isPasswordVerified: boolean }
+): Promise<UnlockSuccess | LocationRefusal> {
   try {
     const session = await VaultSession.open(device, header, cipher)
+    const verdict = await checkLocationLock(session, onLocating)
+    if (
+      verdict === 'outside' ||
+      (verdict !== 'inside' && !isPasswordVerified)
+    ) {
+      session.lock()
+      return { status: 'locationRefused', reason: verdict }
+    }
     await session.refresh()
     return { status: 'success', session }
   } catch (error) {
     cipher.destroy()
     throw error
   }
+}
+
+async function checkLocationLock(
+  session: VaultSession,
+  onLocating: UnlockOptions['onLocating']
+): Promise<ZoneVerdict> {
+  if (!isLocationLockOn(session)) return 'inside'
+  onLocating?.()
+  const { zones } = session.getDocument(SAFE_ZONES)
+  return checkZones(session.device.location, zones, UNLOCK_FIX_TIMEOUT_MS)
 }

@@ -96,6 +96,10 @@ export class VaultSession {
     return this.damagedRecordIds.size
   }
 
+  isRecordDamaged(id: string): boolean {
+    return this.damagedRecordIds.has(id)
+  }
+
   /** Returns the same object until the document changes. An absent or damaged document has its default value. */
   getDocument<Value extends object>({
     name,

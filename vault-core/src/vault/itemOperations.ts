@@ -1,3 +1,4 @@
+import { isTravelModeOn } from '../travel/travelState'
 import type {
   ItemContent,
   ItemOfType,
@@ -109,16 +110,16 @@ export async function purgeExpiredItems(session: VaultSession): Promise<void> {
     )
 }
 
-/** For use inside `session.commit`. */
+/** For use inside `session.commit`. In travel mode the item is travel-safe, or the next sync would remove it. */
 export function buildNewRecord(
   session: VaultSession,
   newItem: NewItem
 ): VaultRecord {
-  return createRecord(
-    session.device.crypto,
-    newItem,
-    session.device.clock.getTime()
-  )
+  const { crypto, clock } = session.device
+  const content = isTravelModeOn(session)
+    ? { ...newItem.content, travelSafe: true }
+    : newItem.content
+  return createRecord(crypto, { ...newItem, content }, clock.getTime())
 }
 
 /** For use inside `session.commit`. Null when `patch` changes nothing. */

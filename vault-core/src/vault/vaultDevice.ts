@@ -1,4 +1,5 @@
 import type { CryptoProvider } from '../crypto/cryptoProvider'
+import type { LocationProvider } from '../location/locationProvider'
 import type { Clock } from '../platform/clock'
 import type { Database } from '../platform/database'
 import type { Keystore } from '../platform/keystore'
@@ -15,6 +16,7 @@ export interface VaultServices {
   crypto: CryptoProvider
   database: Database
   keystore: Keystore
+  location: LocationProvider
 }
 
 /** The device's services, with a database that is ready to use. */
@@ -30,7 +32,8 @@ export async function openVaultDevice({
   clock,
   crypto,
   database,
-  keystore
+  keystore,
+  location
 }: VaultServices): Promise<VaultDevice> {
   const connection = connections.get(database) ?? new SqlConnection(database)
   connections.set(database, connection)
@@ -40,5 +43,5 @@ export async function openVaultDevice({
   // The iOS keychain outlives an uninstall, while the database does not.
   if (schemaVersion === 0) await keystore.clear()
   if (schemaVersion < SCHEMA_VERSION) await migrateSchema(connection)
-  return { clock, connection, crypto, keystore }
+  return { clock, connection, crypto, keystore, location }
 }

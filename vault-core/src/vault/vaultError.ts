@@ -6,6 +6,10 @@ export type VaultErrorCode =
   | 'vault_erased'
   | 'item_not_found'
   | 'last_unlock_method'
+  /** A protection needs a master password, or depends on the one that is set. */
+  | 'password_required'
+  /** The action is blocked while travel mode is on. */
+  | 'travel_mode'
 
 export class VaultError extends Error {
   readonly code: VaultErrorCode
@@ -21,7 +25,10 @@ export function isVaultError(error: unknown, code: VaultErrorCode): boolean {
   return error instanceof VaultError && error.code === code
 }
 
-/** SQLite's message for SQLITE_FULL. The drivers expose no result code. */
+/** Matches the messages of SQLITE_FULL and of a failed file write, because the libraries expose no result code. */
 export function isDiskFullError(error: unknown): boolean {
-  return error instanceof Error && error.message.includes('disk is full')
+  return (
+    error instanceof Error &&
+    /disk is full|ENOSPC|no space left|enough space/i.test(error.message)
+  )
 }

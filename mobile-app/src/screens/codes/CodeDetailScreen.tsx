@@ -24,6 +24,7 @@ import { ItemHeader } from '../items/ItemHeader'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 import { LinkedNotes } from '../notes/LinkedNotes'
 import { LiveActivityRow } from '../widgets/LiveActivityRow'
+import { TravelSafeRow } from '../travel/TravelSafeRow'
 import { ExportQrRow } from './ExportQrRow'
 import { formatAlgorithm, formatPeriod, OTP_TYPE_LABELS } from './otpLabels'
 
@@ -75,6 +76,7 @@ export function CodeDetailScreen() {
         />
         {isWidgetEntry(entry) && <LiveActivityRow entry={entry} />}
         <ExportQrRow entry={entry} />
+        <TravelSafeRow item={entry} />
         <HistoryRow item={entry} />
       </Card>
       <ParametersCard entry={entry} />

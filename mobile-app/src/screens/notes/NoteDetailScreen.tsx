@@ -19,6 +19,7 @@ import { DeleteItemRow } from '../items/DeleteItemRow'
 import { HistoryRow } from '../items/HistoryRow'
 import { ItemHeader } from '../items/ItemHeader'
 import { MissingItemScreen } from '../items/MissingItemScreen'
+import { TravelSafeRow } from '../travel/TravelSafeRow'
 import { BackupCodeList, LowCodesBanner } from './BackupCodeList'
 import { CopyButton } from './CopyButton'
 import { formatCodesLeft } from './formatCodesLeft'
@@ -75,6 +76,7 @@ export function NoteDetailScreen() {
             value={note.tags.join(', ')}
           />
         )}
+        <TravelSafeRow item={note} />
         <HistoryRow item={note} />
       </Card>
       <Card>

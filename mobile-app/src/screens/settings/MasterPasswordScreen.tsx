@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
 import { setMasterPassword } from '@sixfold/vault-core/unlock/changeUnlockMethods'
+import { getPasswordDependency } from '@sixfold/vault-core/unlock/passwordRequirement'
 import { Button } from '../../components/Button'
 import { PageIntro } from '../../components/PageIntro'
 import { Screen } from '../../components/Screen'
@@ -25,9 +26,12 @@ export function MasterPasswordScreen() {
   const { hasPassword } = useUnlockMethods()
   const { confirmIdentity, confirmMasterPassword } = useIdentityChecks()
   const form = useNewPasswordForm()
-  // A biometric unlock stands in for a forgotten password.
-  const needsCurrentPassword =
-    hasPassword && phase.name === 'unlocked' && phase.method === 'password'
+  // A biometric unlock stands in for a forgotten password, unless a protection depends on that password.
+  const canReset =
+    phase.name === 'unlocked' &&
+    phase.method === 'biometrics' &&
+    getPasswordDependency(session) === null
+  const needsCurrentPassword = hasPassword && !canReset
 
   async function savePassword(password: string) {
     const isConfirmed = needsCurrentPassword

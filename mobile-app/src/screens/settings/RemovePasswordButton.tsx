@@ -1,6 +1,8 @@
 import { useLingui } from '@lingui/react/macro'
 import { removeMasterPassword } from '@sixfold/vault-core/unlock/changeUnlockMethods'
+import { getPasswordDependency } from '@sixfold/vault-core/unlock/passwordRequirement'
 import { useState } from 'react'
+import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
 import { ConfirmSheet } from '../../components/ConfirmSheet'
 import { showToast } from '../../components/Toast'
@@ -18,7 +20,15 @@ export function RemovePasswordButton({ onRemoved }: { onRemoved: () => void }) {
   const [isConfirming, setIsConfirming] = useState(false)
 
   function requestRemoval() {
-    if (hasBiometrics) setIsConfirming(true)
+    const dependency = getPasswordDependency(session)
+    if (dependency === 'travelMode')
+      showToast(t`Travel mode needs it. Turn travel mode off first.`, 'info')
+    else if (dependency === 'locationLock')
+      showToast(
+        t`Location lock needs it. Turn location lock off first.`,
+        'info'
+      )
+    else if (hasBiometrics) setIsConfirming(true)
     else
       showToast(
         t`This is your only way to unlock. Switch on biometric unlock first.`,
@@ -56,7 +66,12 @@ export function RemovePasswordButton({ onRemoved }: { onRemoved: () => void }) {
         confirmLabel={t`Remove password`}
         onConfirm={removePassword}
         onClose={() => setIsConfirming(false)}
-      />
+      >
+        <Banner
+          tone="warning"
+          message={t`If you set up a decoy vault, it’s erased too.`}
+        />
+      </ConfirmSheet>
     </>
   )
 }

@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro'
 import { Screen } from '../../components/Screen'
 import { useVaultNavigation } from '../../navigation/vaultNavigation'
 import { PrivacySection } from './PrivacySection'
+import { RiskSection } from './RiskSection'
 import { UnlockSection } from './UnlockSection'
 
 export function SecuritySettingsScreen() {
@@ -10,6 +11,7 @@ export function SecuritySettingsScreen() {
     <Screen title={t`Security`} onBack={useVaultNavigation().goBack}>
       <UnlockSection />
       <PrivacySection />
+      <RiskSection />
     </Screen>
   )
 }

@@ -8,6 +8,7 @@ import {
   useSyncEngine,
   useSyncStatus
 } from '../../stores/syncStore'
+import { useIsTravelModeOn } from '../travel/useTravelMode'
 import { useSetSyncProvider } from './useSetSyncProvider'
 
 /** The button that resolves the current status. */
@@ -77,6 +78,7 @@ function RepairButton() {
   const { t } = useLingui()
   const engine = useSyncEngine()
   const { isSyncing } = useSyncActivity()
+  const isTravelling = useIsTravelModeOn()
   const [isConfirming, setIsConfirming] = useState(false)
 
   function repairBlob() {
@@ -84,6 +86,17 @@ function RepairButton() {
     void engine.syncNow({ overwritesDamagedBlob: true })
   }
 
+  // Only a device with the whole vault may replace the blob.
+  if (isTravelling) {
+    return (
+      <Button
+        variant="secondary"
+        label={t`Try now`}
+        isLoading={isSyncing}
+        onPress={() => engine.requestSync()}
+      />
+    )
+  }
   return (
     <>
       <Button

@@ -11,6 +11,7 @@ import { useIdentityChecks } from '../../stores/identityStore'
 import { useSession } from '../../stores/scopes'
 import { useSyncActivity } from '../../stores/syncStore'
 import { useDocument } from '../../stores/vaultHooks'
+import { useIsTravelModeOn } from '../travel/useTravelMode'
 import { AccountActions } from './AccountActions'
 import { ConflictSection } from './ConflictSection'
 import { formatLastSync } from './formatLastSync'
@@ -27,6 +28,7 @@ export function SyncSettings() {
   const { problem } = useSyncActivity()
   const setProvider = useSetSyncProvider()
   const now = useCurrentTime(LAST_SYNC_REFRESH_MS)
+  const isTravelling = useIsTravelModeOn()
   const isKeyRefused =
     problem === 'wrong_key' || problem === 'wrong_key_or_account'
 
@@ -36,16 +38,24 @@ export function SyncSettings() {
       <SyncBanners />
       <ConflictSection />
       <Section label={t`Account`}>
-        <PickerRow
-          icon="cloud-outline"
-          title={t`Provider`}
-          options={[
-            { value: 'sixfold', label: t`Sixfold Sync` },
-            { value: 'none', label: t`Off` }
-          ]}
-          value={provider}
-          onChange={setProvider}
-        />
+        {isTravelling ? (
+          <ListRow
+            icon="cloud-outline"
+            title={t`Provider`}
+            value={t`Sixfold Sync`}
+          />
+        ) : (
+          <PickerRow
+            icon="cloud-outline"
+            title={t`Provider`}
+            options={[
+              { value: 'sixfold', label: t`Sixfold Sync` },
+              { value: 'none', label: t`Off` }
+            ]}
+            value={provider}
+            onChange={setProvider}
+          />
+        )}
         <ListRow icon="email-outline" title={t`Email`} value={email ?? ''} />
         <ListRow
           icon="history"
@@ -53,8 +63,18 @@ export function SyncSettings() {
           value={formatLastSync(checkpoint?.syncedAt, now)}
         />
       </Section>
-      {!isKeyRefused && <DeviceSection />}
-      <AccountActions />
+      {isTravelling ? (
+        <Banner
+          icon="airplane"
+          title={t`Travel mode is on`}
+          message={t`Your sync key and account settings are unavailable until you turn it off.`}
+        />
+      ) : (
+        <>
+          {!isKeyRefused && <DeviceSection />}
+          <AccountActions />
+        </>
+      )}
     </Screen>
   )
 }

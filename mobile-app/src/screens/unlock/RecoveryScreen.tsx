@@ -6,12 +6,14 @@ import { ListRow } from '../../components/ListRow'
 import { PageIntro } from '../../components/PageIntro'
 import { Screen } from '../../components/Screen'
 import { Section } from '../../components/Section'
+import { Sheet } from '../../components/Sheet'
 import { showToast } from '../../components/Toast'
 import { useAsyncAction } from '../../components/useAsyncAction'
 import { useAccessNavigation } from '../../navigation/accessNavigation'
 import { useLockActions, useLockPhase } from '../../stores/lockStore'
 import { usePendingContent } from '../../stores/pendingContent'
 import { RestoreSourceRows } from '../onboarding/RestoreSourceRows'
+import { PasswordForm } from './PasswordForm'
 import { useBiometryLabels } from './useBiometryLabels'
 
 export function RecoveryScreen() {
@@ -22,14 +24,13 @@ export function RecoveryScreen() {
   const { unlockWithBiometrics, setFollowUp } = useLockActions()
   const biometry = useBiometryLabels()
   const [isConfirmingNewVault, setIsConfirmingNewVault] = useState(false)
-  const hasBothMethods =
-    phase.name === 'locked' &&
-    phase.methods.hasPassword &&
-    phase.methods.hasBiometrics
+  const methods = phase.name === 'locked' ? phase.methods : null
 
   const [unlockToResetPassword] = useAsyncAction(async () => {
     const { status } = await unlockWithBiometrics()
     if (status === 'success') setFollowUp('resetPassword')
+    // The lock screen shows the reason.
+    else if (status === 'locationRefused') navigation.goBack()
     else if (status !== 'cancelled')
       showToast(t`Biometrics can’t open this vault right now.`, 'error')
   })
@@ -46,7 +47,8 @@ export function RecoveryScreen() {
         title={t`Get back in`}
         message={t`Only you hold the key to your vault, so we can’t reset it for you. Here is what you can do.`}
       />
-      {hasBothMethods && (
+      {methods?.hasPassword === false && <EarlierPasswordSection />}
+      {methods?.hasPassword && methods.hasBiometrics && (
         <Section label={t`Keep this vault`}>
           <ListRow
             leading={<IconTile icon={biometry.icon} />}
@@ -78,5 +80,45 @@ export function RecoveryScreen() {
         onClose={() => setIsConfirmingNewVault(false)}
       />
     </Screen>
+  )
+}
+
+/** Shown on every device whose lock screen has no password field. It reaches a vault whose decoy has lost its password. */
+function EarlierPasswordSection() {
+  const { t } = useLingui()
+  const navigation = useAccessNavigation()
+  const { unlockWithPassword } = useLockActions()
+  const [isOpen, setIsOpen] = useState(false)
+
+  async function submitPassword(password: string) {
+    const result = await unlockWithPassword(password)
+    if ('delayMs' in result) return result
+    setIsOpen(false)
+    if (result.status === 'locationRefused') navigation.goBack()
+    return null
+  }
+
+  return (
+    <>
+      <Section label={t`Keep this vault`}>
+        <ListRow
+          leading={<IconTile icon="key-outline" />}
+          title={t`Try a master password`}
+          subtitle={t`If you think you set one`}
+          onPress={() => setIsOpen(true)}
+        />
+      </Section>
+      <Sheet
+        isOpen={isOpen}
+        title={t`Try a master password`}
+        onClose={() => setIsOpen(false)}
+      >
+        <PasswordForm
+          submitLabel={t`Unlock`}
+          autoFocus
+          onSubmit={submitPassword}
+        />
+      </Sheet>
+    </>
   )
 }

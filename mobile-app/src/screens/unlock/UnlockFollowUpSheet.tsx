@@ -3,6 +3,9 @@ import {
   disableBiometricUnlock,
   enableBiometricUnlock
 } from '@sixfold/vault-core/unlock/changeUnlockMethods'
+import { getPasswordDependency } from '@sixfold/vault-core/unlock/passwordRequirement'
+import { Button } from '../../components/Button'
+import { Sheet } from '../../components/Sheet'
 import { ConfirmSheet } from '../../components/ConfirmSheet'
 import { showToast } from '../../components/Toast'
 import { useAsyncAction } from '../../components/useAsyncAction'
@@ -10,6 +13,7 @@ import { createAuthenticationPrompt } from '../../stores/authenticationPrompt'
 import { useAppStore } from '../../stores/defineStore'
 import { getLockStore, useLockActions } from '../../stores/lockStore'
 import { useSession } from '../../stores/scopes'
+import { useSessionValue } from '../../stores/vaultHooks'
 import { useBiometryLabels } from './useBiometryLabels'
 
 /** Finishes a recovery: a new password after a biometric unlock, or a new keystore key after a password unlock. */
@@ -23,6 +27,7 @@ export function UnlockFollowUpSheet({
   const followUp = useAppStore(getLockStore, (state) => state.followUp)
   const { setFollowUp } = useLockActions()
   const biometry = useBiometryLabels()
+  const dependency = useSessionValue(getPasswordDependency)
 
   const [finishRepair, isPending] = useAsyncAction(
     async (shouldEnable: boolean) => {
@@ -47,8 +52,20 @@ export function UnlockFollowUpSheet({
 
   return (
     <>
+      <Sheet
+        isOpen={followUp === 'resetPassword' && dependency !== null}
+        title={t`The password can’t be reset now`}
+        message={
+          dependency === 'travelMode'
+            ? t`Travel mode is on, and only your current master password ends it. If you can’t recall it, restore your vault from sync with your sync key.`
+            : t`Location lock is on, and only your current master password lifts it. If you can’t recall it, make a backup and restore it into a new vault.`
+        }
+        onClose={() => setFollowUp(null)}
+      >
+        <Button label={t`Got it`} onPress={() => setFollowUp(null)} />
+      </Sheet>
       <ConfirmSheet
-        isOpen={followUp === 'resetPassword'}
+        isOpen={followUp === 'resetPassword' && dependency === null}
         title={t`You’re back in`}
         message={t`Choose a new master password now. You’ll need it if biometrics ever stop working.`}
         confirmLabel={t`Choose a new password`}

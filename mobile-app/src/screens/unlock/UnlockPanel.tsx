@@ -3,10 +3,12 @@ import type { UnlockMethods } from '@sixfold/vault-core/unlock/unlockVault'
 import { StyleSheet, View } from 'react-native'
 import { Banner } from '../../components/Banner'
 import { Button } from '../../components/Button'
+import { LoadingState } from '../../components/LoadingState'
 import { Logo } from '../../components/Logo'
 import { Text } from '../../components/Text'
-import { useLockActions } from '../../stores/lockStore'
+import { useLocationStatus, useLockActions } from '../../stores/lockStore'
 import { spacing } from '../../theme'
+import { LocationBanner } from './LocationBanner'
 import { PasswordForm } from './PasswordForm'
 import { useBiometricUnlock } from './useBiometricUnlock'
 import { useBiometryLabels } from './useBiometryLabels'
@@ -30,26 +32,35 @@ export function UnlockPanel({
   const biometricUnlock = useBiometricUnlock(
     methods.hasBiometrics && !isLockedByUser
   )
+  const locationStatus = useLocationStatus()
   const isKeyLost = biometricUnlock.failure === 'keyLost'
 
   async function submitPassword(password: string) {
     const result = await unlockWithPassword(password)
-    return result.status === 'success' ? null : result
+    return 'delayMs' in result ? result : null
+  }
+
+  if (locationStatus === 'locating') {
+    return (
+      <>
+        <UnlockHeading message={t`It opens only in your safe zones.`} />
+        <View style={styles.locating}>
+          <LoadingState message={t`Checking your location…`} />
+        </View>
+      </>
+    )
   }
 
   return (
     <>
-      <View style={styles.heading}>
-        <Logo size={88} />
-        <Text role="heading" variant="title" isCentered style={styles.title}>
-          {t`Sixfold is locked`}
-        </Text>
-        <Text color="textMuted" isCentered>
-          {methods.hasPassword
+      <UnlockHeading
+        message={
+          methods.hasPassword
             ? t`Enter your master password to open it.`
-            : t`Confirm it’s you to open it.`}
-        </Text>
-      </View>
+            : t`Confirm it’s you to open it.`
+        }
+      />
+      {locationStatus && <LocationBanner reason={locationStatus} />}
       {isKeyLost && methods.hasPassword && (
         <Banner
           tone="warning"
@@ -75,7 +86,7 @@ export function UnlockPanel({
       {methods.hasPassword && (
         <PasswordForm
           submitLabel={t`Unlock`}
-          autoFocus={!methods.hasBiometrics}
+          autoFocus={!methods.hasBiometrics && locationStatus === null}
           onSubmit={submitPassword}
         />
       )}
@@ -93,7 +104,24 @@ export function UnlockPanel({
   )
 }
 
+function UnlockHeading({ message }: { message: string }) {
+  const { t } = useLingui()
+  return (
+    <View style={styles.heading}>
+      <Logo size={88} />
+      <Text role="heading" variant="title" isCentered style={styles.title}>
+        {t`Sixfold is locked`}
+      </Text>
+      <Text color="textMuted" isCentered>
+        {message}
+      </Text>
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
+  // About the height of the form that it replaces, so that the heading does not jump.
+  locating: { minHeight: 190 },
   heading: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.lg },
   title: { marginTop: spacing.lg },
   secondMethod: { marginTop: -spacing.sm }

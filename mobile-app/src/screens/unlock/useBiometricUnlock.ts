@@ -20,7 +20,8 @@ export function useBiometricUnlock(isAutomatic: boolean): BiometricUnlock {
   const [unlock, isPending] = useAsyncAction(async () => {
     hasPrompted.current = true
     const { status } = await unlockWithBiometrics()
-    if (status !== 'success') setFailure(status)
+    if (status === 'locationRefused') setFailure(null)
+    else if (status !== 'success') setFailure(status)
   })
 
   const promptOnce = useEffectEvent(() => {

@@ -43,6 +43,8 @@ const CONNECTION_PRAGMAS = [
   // The AutoFill extension opens the same file from its own process.
   'PRAGMA busy_timeout = 5000',
   'PRAGMA secure_delete = ON',
+  // VACUUM would otherwise copy the database to a temporary file, for which Android has no directory.
+  'PRAGMA temp_store = MEMORY',
   'PRAGMA synchronous = FULL',
   // On Apple's systems, plain fsync does not reach the storage.
   'PRAGMA fullfsync = ON'

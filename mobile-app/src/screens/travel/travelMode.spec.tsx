@@ -1,0 +1,134 @@
+import { screen } from '@testing-library/react-native'
+import { buildLoginItem } from '../../../../dev/sample-vault/sampleLogins'
+import {
+  enableSampleLocationLock,
+  seedTravelMode
+} from '../../../../dev/sample-vault/seedProtections'
+import {
+  SAMPLE_PASSWORD,
+  type VaultSeed
+} from '../../../../dev/sample-vault/seedVault'
+import {
+  confirmPassword,
+  pressInSecuritySettings
+} from '../../../../test/duress/screenSteps'
+import {
+  createDeviceWithVault,
+  restartApp
+} from '../../../../test/support/renderApp'
+import {
+  createSyncedDevice,
+  launchAndUnlock
+} from '../../../../test/support/syncedApp'
+import { buildTestOtpItem } from '../../../../test/support/testVault'
+import { press } from '../../../../test/support/userActions'
+
+const SEED: VaultSeed = {
+  password: SAMPLE_PASSWORD,
+  items: [
+    buildTestOtpItem({ issuer: 'Airline' }, { travelSafe: true }),
+    { ...buildTestOtpItem({ issuer: 'Exchange' }), id: 'exchange-code' }
+  ]
+}
+
+async function launchSynced(seed: VaultSeed = {}) {
+  const device = await createSyncedDevice({ ...SEED, ...seed })
+  await launchAndUnlock(device)
+  return device
+}
+
+async function launchTravelling() {
+  const device = await createDeviceWithVault(SEED)
+  await seedTravelMode(device)
+  await launchAndUnlock(device)
+  return device
+}
+
+async function confirmTravelMode() {
+  await screen.findByText('Ready to travel?')
+  await press('Turn on travel mode')
+  await confirmPassword()
+  await screen.findByText('Travel mode is on')
+}
+
+it('shows only travel-safe items once it is on', async () => {
+  const device = await launchSynced()
+  await pressInSecuritySettings(/^Travel mode/, 'Turn on travel mode')
+
+  await confirmTravelMode()
+  await restartApp(device)
+
+  expect(await screen.findByText('Airline')).toBeOnTheScreen()
+  expect(screen.queryByText('Exchange')).toBeNull()
+})
+
+it('saves the choices of the bulk screen', async () => {
+  await launchSynced()
+  await pressInSecuritySettings(/^Travel mode/, /^Travel-safe items/)
+
+  await press(/Exchange/, 'checkbox')
+  await press('Save')
+
+  expect(await screen.findByText('2 of 2')).toBeOnTheScreen()
+})
+
+it('warns of a travel-safe login whose code would leave', async () => {
+  const login = buildLoginItem({
+    title: 'Exchange',
+    otpEntryId: 'exchange-code',
+    travelSafe: true
+  })
+  await launchSynced({ items: [...SEED.items!, login] })
+
+  await pressInSecuritySettings(/^Travel mode/, 'Turn on travel mode')
+
+  expect(
+    await screen.findByText('1 login stays without its 2FA code')
+  ).toBeOnTheScreen()
+})
+
+it('switches the location lock off for the trip', async () => {
+  await launchSynced({ edit: enableSampleLocationLock })
+  await pressInSecuritySettings(/^Travel mode/, 'Turn on travel mode')
+
+  await confirmTravelMode()
+  await press('Back')
+
+  expect(
+    await screen.findByRole('button', { name: /^Location lock.*Off$/ })
+  ).toBeOnTheScreen()
+})
+
+it.each(['Backup', 'Export'])('blocks %s on the trip', async (name) => {
+  await launchTravelling()
+
+  await press('Settings')
+  await press(name)
+
+  expect(
+    await screen.findByText('Not while you’re travelling')
+  ).toBeOnTheScreen()
+})
+
+it('offers neither the sync key nor signing out on the trip', async () => {
+  await launchTravelling()
+
+  await press('Settings')
+  await press(/^Sync/)
+
+  await screen.findByText('Last synced')
+  expect(
+    screen.queryByRole('button', {
+      name: /Sync key|Add a device|Sign out|Delete account|Provider/
+    })
+  ).toBeNull()
+})
+
+it('brings the items back after the master password', async () => {
+  await launchTravelling()
+  await pressInSecuritySettings(/^Travel mode/, 'Turn off travel mode')
+
+  await confirmPassword()
+
+  expect(await screen.findByText('1 of 2')).toBeOnTheScreen()
+})
