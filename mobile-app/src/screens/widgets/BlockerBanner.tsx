@@ -8,22 +8,17 @@ export function BlockerBanner({ blocker }: { blocker: WidgetBlocker }) {
   const { t } = useLingui()
   const navigation = useVaultNavigation()
   const { revealLabel } = useBiometryLabels()
-  const reasons: Record<WidgetBlocker, { title: string; message: string }> = {
-    revealNeedsBiometric: {
-      title: t`Off while “${revealLabel}” is on`,
-      message: t`Widgets and a watch would show your codes without that check.`
-    },
-    locationLock: {
-      title: t`Off while the location lock is on`,
-      message: t`Widgets and a watch would show your codes outside your safe zones.`
-    }
+  const reasons: Record<WidgetBlocker, string> = {
+    revealNeedsBiometric: t`“${revealLabel}” is on, and widgets and a watch would show your codes without that check.`,
+    locationLock: t`The location lock is on, and widgets and a watch would show your codes outside your safe zones.`
   }
 
   return (
     <Banner
       tone="warning"
       icon="shield-lock-outline"
-      {...reasons[blocker]}
+      title={t`Switched off for your security`}
+      message={reasons[blocker]}
       action={{
         label: t`Security settings`,
         onPress: () => navigation.navigate('SecuritySettings')

@@ -75,8 +75,8 @@ describe('the Widgets and watch screen', () => {
   })
 
   it.each([
-    [{ revealNeedsBiometric: true }, /Off while “Face ID to reveal or copy”/],
-    [{ locationLock: true }, /Off while the location lock is on/]
+    [{ revealNeedsBiometric: true }, /“Face ID to reveal or copy” is on/],
+    [{ locationLock: true }, /The location lock is on/]
   ])('gives the reason under the setting %j', async (settings, reason) => {
     await launchWidgetsScreen({ ...PINNED_VAULT, settings })
 

@@ -1,8 +1,11 @@
 <manifest xmlns:android="http://schemas.android.com/apk/res/android"
     xmlns:tools="http://schemas.android.com/tools">
 
+    <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
+    <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
     <uses-permission android:name="android.permission.CAMERA" />
     <uses-permission android:name="android.permission.INTERNET" />
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.USE_BIOMETRIC" />
 
     <!-- Libraries declare these for features that the app does not use. -->
@@ -11,9 +14,12 @@
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-feature android:name="android.hardware.microphone" tools:node="remove" />
 
-    <!-- The CAMERA permission would otherwise hide the app from devices that have none. -->
+    <!-- The camera and location permissions would otherwise hide the app from devices without that hardware. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" tools:node="replace" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
+    <uses-feature android:name="android.hardware.location" android:required="false" />
+    <uses-feature android:name="android.hardware.location.gps" android:required="false" />
+    <uses-feature android:name="android.hardware.location.network" android:required="false" />
 
     <!-- AutoFill reads the signing certificate of the app that shows a form. -->
     <queries>
@@ -88,5 +94,18 @@
             </intent-filter>
             <meta-data android:name="android.credentials.provider" android:resource="@xml/passkey_service" />
         </service>
+
+        <!-- Not exported, so that no other app can reveal the codes. The system still delivers its updates. -->
+        <receiver
+            android:name=".widgets.CodesWidget"
+            android:exported="false"
+            android:label="@string/widget_name">
+            <intent-filter>
+                <action android:name="android.appwidget.action.APPWIDGET_UPDATE" />
+            </intent-filter>
+            <meta-data android:name="android.appwidget.provider" android:resource="@xml/codes_widget" />
+        </receiver>
+
+        <receiver android:name=".widgets.HideCodeReceiver" android:exported="false" />
     </application>
 </manifest>

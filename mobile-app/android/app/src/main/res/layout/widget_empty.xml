@@ -1,0 +1,12 @@
+<?xml version="1.0" encoding="utf-8"?>
+<TextView xmlns:android="http://schemas.android.com/apk/res/android"
+    android:id="@android:id/background"
+    android:layout_width="match_parent"
+    android:layout_height="match_parent"
+    android:background="@drawable/widget_background"
+    android:fontFamily="sans-serif-medium"
+    android:gravity="center"
+    android:padding="12dp"
+    android:text="@string/widget_empty"
+    android:textColor="@color/widget_text"
+    android:textSize="14sp" />
