@@ -27,6 +27,10 @@ it.each([
   ['semicolons', formatCsv([HEADER, ...ROWS], ';')],
   ['tabs', formatCsv([HEADER, ...ROWS], '\t')],
   ['a space after each comma', formatCsv([HEADER, ...ROWS], ', ')],
+  [
+    'a space after each comma, except before a quote',
+    formatCsv([HEADER, ...ROWS], ', ').replaceAll(', "', ',"')
+  ],
   ['a byte order mark', `\ufeff${ORIGINAL}`],
   ['CRLF', ORIGINAL.replaceAll('\n', '\r\n')],
   [

@@ -37,15 +37,20 @@ export function findCsvHeaders(text: string): CsvHeader[] {
 
 /** Returns the cells of each row that is not empty, or null for a row whose quotes are unbalanced. */
 export async function parseCsvRows(
-  text: string,
-  { delimiter, bodyOffset }: CsvHeader
+  fileText: string,
+  header: CsvHeader
 ): Promise<(string[] | null)[]> {
+  const text = removeDelimiterSpaces(
+    fileText.slice(header.bodyOffset),
+    header.delimiter
+  )
+  const delimiter = header.delimiter.charAt(0)
   const rows: (string[] | null)[] = []
-  let offset = bodyOffset
+  let offset = 0
   let errorCount = 0
 
   while (offset < text.length) {
-    if (offset > bodyOffset) await yieldToEventLoop()
+    if (offset > 0) await yieldToEventLoop()
     const batch = parseBatch(text.slice(offset), delimiter)
     rows.push(...batch.rows)
     offset += batch.length
@@ -64,6 +69,14 @@ export async function parseCsvRows(
     }
   }
   return rows
+}
+
+/** Some writers omit the space before a quoted cell, so a two-character delimiter would not split every row. */
+function removeDelimiterSpaces(text: string, delimiter: string): string {
+  if (delimiter.length === 1) return text
+  return text.replace(new RegExp(`"[^"]*"|${delimiter}`, 'g'), (match) =>
+    match === delimiter ? delimiter.charAt(0) : match
+  )
 }
 
 function parseBatch(text: string, delimiter: string) {
