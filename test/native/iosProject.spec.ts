@@ -16,8 +16,8 @@ import { PROJECT_FILE, xcodeTargets } from './xcodeTargets'
 const projectText = readText(PROJECT_FILE)
 const inputFiles = xcodeTargets.flatMap((target) => target.inputFiles)
 
-it('has every source file and privacy manifest in a target', () => {
-  const sourceFiles = findFiles('ios', /\.(swift|mm?|xcprivacy)$/)
+it('has every source file, string catalog and privacy manifest in a target', () => {
+  const sourceFiles = findFiles('ios', /\.(swift|mm?|xcstrings|xcprivacy)$/)
 
   expect(sourceFiles.filter((file) => !inputFiles.includes(file))).toEqual([])
 })
@@ -54,6 +54,18 @@ it.each(findFiles('ios', /\.(appiconset|imageset)\/Contents\.json$/))(
     expect(
       images.filter((image) => !hasFile(`${path.dirname(file)}/${image}`))
     ).toEqual([])
+  }
+)
+
+it.each(findFiles('ios', /\/InfoPlist\.xcstrings$/))(
+  'has every permission text of its Info.plist in %s',
+  (file) => {
+    const { strings } = JSON.parse(readText(file)) as { strings: object }
+    const permissionKeys = Object.keys(
+      readPlist(`${path.dirname(file)}/Info.plist`)
+    ).filter((key) => key.endsWith('UsageDescription'))
+
+    expect(Object.keys(strings)).toEqual(expect.arrayContaining(permissionKeys))
   }
 )
 
