@@ -1,6 +1,9 @@
 import { useLingui } from '@lingui/react/macro'
 import type { OtpEntry } from '@sixfold/vault-core/vault/items'
-import { areWidgetsEnabled } from '@sixfold/vault-core/widgets/widgetSettings'
+import {
+  areWidgetsEnabled,
+  selectWidgetEntries
+} from '@sixfold/vault-core/widgets/widgetSettings'
 import { useState } from 'react'
 import { ConfirmSheet } from '../../components/ConfirmSheet'
 import { ListRow } from '../../components/ListRow'
@@ -8,7 +11,7 @@ import { showToast } from '../../components/Toast'
 import { useAsyncAction } from '../../components/useAsyncAction'
 import { useVaultNavigation } from '../../navigation/vaultNavigation'
 import { useServices } from '../../stores/scopes'
-import { useSessionValue } from '../../stores/vaultHooks'
+import { useItems, useSessionValue } from '../../stores/vaultHooks'
 import { useWidgetPublisher } from '../../stores/widgetStore'
 
 /** Starts the iOS live activity, or its Android counterpart, an ongoing notification. */
@@ -18,6 +21,9 @@ export function LiveActivityRow({ entry }: { entry: OtpEntry }) {
   const { deviceInfo, links, widgets } = useServices()
   const publisher = useWidgetPublisher()
   const isEnabled = useSessionValue(areWidgetsEnabled)
+  const isWithinLimit = selectWidgetEntries(useItems('otp')).some(
+    ({ id }) => id === entry.id
+  )
   const [isDenied, setIsDenied] = useState(false)
 
   const labels =
@@ -57,6 +63,7 @@ export function LiveActivityRow({ entry }: { entry: OtpEntry }) {
             : t`Needs “Widgets and watch” to be on`
         }
         hasChevron={!isEnabled}
+        isDisabled={!isWithinLimit}
         onPress={
           isEnabled ? startLiveActivity : () => navigation.navigate('Widgets')
         }
