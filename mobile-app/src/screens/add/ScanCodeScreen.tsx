@@ -76,7 +76,7 @@ export function ScanCodeScreen() {
       contentStyle={styles.content}
       footer={
         <>
-          <ButtonRow>
+          <View style={styles.links}>
             <Button
               variant="text"
               icon="link-variant"
@@ -91,7 +91,7 @@ export function ScanCodeScreen() {
                 onPress={() => navigation.replace('Import')}
               />
             )}
-          </ButtonRow>
+          </View>
           <ButtonRow>
             <Button
               variant="secondary"
@@ -142,6 +142,11 @@ export function ScanCodeScreen() {
 }
 
 const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly'
+  },
   content: { justifyContent: 'center', gap: spacing.xl },
   message: {
     minHeight: 88,
