@@ -39,7 +39,8 @@ export function createBiometricsStandIn(appLifecycle: AppLifecycleStandIn) {
       if (outcome !== 'manual') return outcome
 
       // iOS makes the app inactive while its prompt is open.
-      appLifecycle.setState('inactive')
+      if (appLifecycle.service.getState() === 'active')
+        appLifecycle.setState('inactive')
       const answer = await prompt.open(request)
       if (appLifecycle.service.getState() === 'inactive') {
         appLifecycle.setState('active')

@@ -1,8 +1,12 @@
+import { base32nopad } from '@scure/base'
 import type { CryptoProvider } from '../crypto/cryptoProvider'
-import { decodeBase32 } from './base32'
 import type { OtpParameters } from './otpAccount'
 
 const STEAM_ALPHABET = '23456789BCDFGHJKMNPQRTVWXY'
+
+/** Holds the counter during one synchronous HMAC. Allocating it costs as much as the HMAC. */
+const message = new Uint8Array(8)
+const messageView = new DataView(message.buffer)
 
 /** Maps an HOTP counter or a time step to its code. */
 export type CodeGenerator = (counter: number) => string
@@ -13,9 +17,7 @@ export function createCodeGenerator(
   parameters: OtpParameters
 ): CodeGenerator {
   const { otpType, algorithm, digits } = parameters
-  const key = decodeBase32(parameters.secret)
-  const message = new Uint8Array(8)
-  const messageView = new DataView(message.buffer)
+  const key = base32nopad.decode(parameters.secret)
 
   return (counter) => {
     messageView.setUint32(0, Math.floor(counter / 2 ** 32))

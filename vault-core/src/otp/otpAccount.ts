@@ -8,7 +8,7 @@ export type OtpType = (typeof OTP_TYPES)[number]
 
 export interface OtpParameters {
   otpType: OtpType
-  /** Upper-case Base32 without padding. */
+  /** Canonical Base32, as `parseOtpAccount` returns it: upper case, unpadded, with no stray bits. */
   secret: string
   algorithm: HashAlgorithm
   digits: number
