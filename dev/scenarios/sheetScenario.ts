@@ -22,6 +22,8 @@ export function createSheetScenario(
     async run(steps) {
       steps.device.appLifecycle.moveToBackground()
       steps.device.credentialProvider.sendRequest(request)
+      // Until the next render, a step would find the app's controls.
+      await steps.wait(0)
       await scenario.run?.(steps)
     }
   }

@@ -51,6 +51,8 @@ const CODE_NAME =
   /\b(t?otp|2 ?fa|mfa|one ?time|two ?factor|(verification|authenticat\w+) code)\b/
 const UNRELATED_NAME = /\b(search|captcha|cvv|cvc|card|coupon|promo)\b/
 const USERNAME_NAME = /\b(user|login|e ?mail|account|identifier)/
+const PASSWORD_NAME = /\bpassword\b/
+const PASSWORD_RECOVERY_NAME = /\b(hint|question|answer|forgot|reset)/
 const CURRENT_PASSWORD_NAME = /\b(old|current|existing)/
 const NEW_PASSWORD_NAME = /\b(new|confirm|repeat|retype|again)/
 
@@ -110,9 +112,19 @@ function classifyField(field: FormField): FieldRole | 'unrelated' | null {
     .toLowerCase()
   if (CODE_NAME.test(words)) return 'code'
   if (UNRELATED_NAME.test(words)) return 'unrelated'
-  if (field.type === 'password' || hintedRole === 'password') {
+  const isUsername = field.type === 'email' || USERNAME_NAME.test(words)
+  // A "show password" button turns the field into a text field.
+  const isRevealedPassword =
+    !isUsername &&
+    PASSWORD_NAME.test(words) &&
+    !PASSWORD_RECOVERY_NAME.test(words)
+  if (
+    field.type === 'password' ||
+    hintedRole === 'password' ||
+    isRevealedPassword
+  ) {
     if (CURRENT_PASSWORD_NAME.test(words)) return 'currentPassword'
     return NEW_PASSWORD_NAME.test(words) ? 'newPassword' : 'password'
   }
-  return field.type === 'email' || USERNAME_NAME.test(words) ? 'username' : null
+  return isUsername ? 'username' : null
 }

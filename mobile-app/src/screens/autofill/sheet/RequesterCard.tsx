@@ -1,3 +1,4 @@
+import { msg } from '@lingui/core/macro'
 import { useLingui } from '@lingui/react/macro'
 import {
   getRequesterName,
@@ -45,16 +46,31 @@ export function RequesterCard({ requester }: { requester: Requester }) {
     )
   }
 
-  const isApp = requester.kind === 'app'
-  const siteName = isApp ? requester.linkedSite?.host : undefined
-  const role = isApp ? t`The app that’s asking` : t`The website that’s asking`
   return (
     <Card>
       <ListRow
-        leading={<IconTile icon={isApp ? 'cellphone' : 'web'} />}
+        leading={
+          <IconTile icon={requester.kind === 'app' ? 'cellphone' : 'web'} />
+        }
         title={name}
-        subtitle={siteName ? t`Confirmed as an app of ${siteName}` : role}
+        subtitle={t(describeRequester(requester))}
       />
     </Card>
   )
+}
+
+function describeRequester(
+  requester: Extract<Requester, { kind: 'site' | 'app' }>
+) {
+  if (requester.kind === 'app') {
+    const siteName = requester.linkedSite?.host
+    return siteName
+      ? msg`Confirmed as an app of ${siteName}`
+      : msg`The app that’s asking`
+  }
+  // The domain is what gives away a host such as example.com.evil.test.
+  const { host, domain: siteName } = requester.sites[0]
+  return host === siteName || host === `www.${siteName}`
+    ? msg`The website that’s asking`
+    : msg`Part of ${siteName}`
 }
