@@ -10,7 +10,6 @@ import { excludeSheetForeground } from './excludeSheetForeground'
 import { createFilesAdapter } from './filesAdapter'
 import { linksAdapter } from './linksAdapter'
 import { qrScannerAdapter } from './qr-scanner/qrScannerAdapter'
-import { widgetsAdapter } from './widgetsAdapter'
 
 export function createServices(): Services {
   const sheetServices = createSheetServices()
@@ -23,7 +22,6 @@ export function createServices(): Services {
     billing: createBillingAdapter(iap),
     files: createFilesAdapter({ platform, base64, fileSystem, picker }),
     links: linksAdapter,
-    qrScanner: qrScannerAdapter,
-    widgets: widgetsAdapter
+    qrScanner: qrScannerAdapter
   }
 }

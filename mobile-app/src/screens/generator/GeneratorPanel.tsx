@@ -67,7 +67,11 @@ function PasswordOptionsCard({ options, changeOptions }: PasswordGenerator) {
   const rows: { name: CharacterSetName; title: string; sample: string }[] = [
     { name: 'upperCase', title: t`Upper case`, sample: 'A–Z' },
     { name: 'lowerCase', title: t`Lower case`, sample: 'a–z' },
-    { name: 'digits', title: t`Digits`, sample: '0–9' },
+    {
+      name: 'digits',
+      title: t({ message: 'Digits', context: 'character class' }),
+      sample: '0–9'
+    },
     { name: 'symbols', title: t`Symbols`, sample: '! # $ % & *' }
   ]
   return (

@@ -147,7 +147,7 @@ describe('recovery', () => {
     await press('See what you can do')
     await press(/Start a new vault/)
     await press('Erase and start over')
-    await press(/^Face ID/, 'radio')
+    await press(/Face ID/, 'radio')
 
     await press('Continue')
     await waitUntilUnlocked()
