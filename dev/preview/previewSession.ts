@@ -31,11 +31,12 @@ export async function createPreviewSession() {
     device: null,
     isAppRunning: false
   }))
+  const isScenario = previewOptions.scenario !== null
   let saveTimer: number | undefined
 
   /** A scenario never replaces the saved device. */
   function scheduleSave() {
-    if (previewOptions.scenario) return
+    if (isScenario) return
     window.clearTimeout(saveTimer)
     saveTimer = window.setTimeout(() => {
       const { device } = store.getState()
@@ -56,7 +57,7 @@ export async function createPreviewSession() {
       languageTags: [previewOptions.language ?? 'en-US'],
       apiBaseUrl: window.location.origin,
       // A scenario needs no backend: it keeps the in-memory server and its receipts.
-      ...(!previewOptions.scenario && {
+      ...(!isScenario && {
         transport: webTransport,
         issueReceipt: requestStoreReceipt
       })
@@ -66,7 +67,7 @@ export async function createPreviewSession() {
   /** Ends the app's process if it is running, then launches it on `device`. */
   function launchApp(device: SimulatedDevice, initialUrl?: string) {
     flushSync(() => store.setState({ isAppRunning: false }))
-    store.getState().device?.endAppProcess()
+    if (store.getState().device === device) device.endAppProcess()
     if (initialUrl) device.links.setInitialUrl(initialUrl)
     flushSync(() => store.setState({ device, isAppRunning: true }))
     scheduleSave()

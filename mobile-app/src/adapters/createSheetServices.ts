@@ -16,6 +16,7 @@ import { createLocationAdapter } from './locationAdapter'
 import { createNetworkAdapter } from './networkAdapter'
 import { screenCaptureAdapter } from './screenCaptureAdapter'
 import { vaultDatabase } from './vaultDatabase'
+import { widgetsAdapter } from './widgetsAdapter'
 
 /** The services that the AutoFill sheet and the app both use. */
 export function createSheetServices(): SheetServices {
@@ -36,6 +37,7 @@ export function createSheetServices(): SheetServices {
     keystore: keystoreAdapter,
     location: createLocationAdapter(geolocation),
     network: createNetworkAdapter(netInfo),
-    screenCapture: screenCaptureAdapter
+    screenCapture: screenCaptureAdapter,
+    widgets: widgetsAdapter
   }
 }

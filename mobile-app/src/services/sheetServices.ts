@@ -3,7 +3,7 @@ import type { Services } from './services'
 /** The AutoFill sheet's bundle leaves out the libraries behind the omitted services. */
 export type SheetServices = Omit<
   Services,
-  'billing' | 'files' | 'links' | 'qrScanner' | 'widgets'
+  'billing' | 'files' | 'links' | 'qrScanner'
 >
 
 /** Lets the sheet share the app's stores and components. Reading an omitted service throws. */
@@ -21,9 +21,6 @@ export function widenSheetServices(services: SheetServices): Services {
     },
     get qrScanner() {
       return throwUnavailable('qrScanner')
-    },
-    get widgets() {
-      return throwUnavailable('widgets')
     }
   }
 }

@@ -9,6 +9,7 @@ import { SessionScopeContext, type SessionScope } from '../../../stores/scopes'
 import { publishSuggestions } from '../../../stores/suggestions'
 import { useLifecycleState } from '../../../stores/useLifecycleState'
 import { useItems } from '../../../stores/vaultHooks'
+import { startWidgetPublisher } from '../../../stores/widgetStore'
 import { PasswordSheet } from '../../unlock/PasswordSheet'
 import { SplashScreen } from '../../unlock/SplashScreen'
 import { CreatePasskeyScreen } from './CreatePasskeyScreen'
@@ -29,6 +30,7 @@ export function UnlockedSheet({ scope, task }: UnlockedSheetProps) {
   useEffect(() => {
     // This may be another vault than the one that published last.
     publishSuggestions(scope).catch(reportError)
+    startWidgetPublisher(scope)
     resetThrottle(scope.session.device).catch(reportError)
     return watchAutoLock(scope, {
       onBackground: () => Promise.resolve(),
