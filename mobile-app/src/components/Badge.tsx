@@ -17,7 +17,7 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps) {
   const { foreground, background } = BADGE_TONES[tone]
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Text variant="small" color={foreground} maxFontSizeMultiplier={1.5}>
+      <Text variant="small" color={foreground}>
         {label}
       </Text>
     </View>

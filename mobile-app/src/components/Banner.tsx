@@ -1,8 +1,8 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native'
+import { Pressable, StyleSheet, View } from 'react-native'
 import { opacities, radii, sizes, spacing, tones, useTheme } from '../theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 
 const BANNER_TONES = {
   info: { ...tones.primary, icon: 'information-outline' },
@@ -27,10 +27,8 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme()
   const { foreground, background, icon: defaultIcon } = BANNER_TONES[tone]
-
-  useEffect(() => {
-    if (tone === 'danger') AccessibilityInfo.announceForAccessibility(message)
-  }, [tone, message])
+  const spokenText = title ? `${title}. ${message}` : message
+  useAnnouncement(tone === 'danger' ? spokenText : null)
 
   return (
     <View

@@ -27,7 +27,7 @@ export function DetailRow({
   const { t } = useLingui()
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View accessible style={styles.text}>
         <Text variant="caption" color="textMuted">
           {label}
         </Text>

@@ -13,7 +13,7 @@ interface FeatureRowProps {
 
 export function FeatureRow({ icon, title, text, tone }: FeatureRowProps) {
   return (
-    <View style={styles.row}>
+    <View accessible style={styles.row}>
       <IconTile icon={icon} tone={tone} />
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>

@@ -1,14 +1,11 @@
-import { useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { spacing } from '../theme'
 import { Icon } from './Icon'
 import { Text } from './Text'
+import { useAnnouncement } from './useAnnouncement'
 
 export function FieldError({ message }: { message: string }) {
-  // The alert role alone is not announced on a phone.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+  useAnnouncement(message)
 
   return (
     <View style={styles.row}>

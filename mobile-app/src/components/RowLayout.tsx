@@ -76,7 +76,12 @@ export function RowLayout({
     </>
   )
 
-  if (!control) return <View style={styles.row}>{content}</View>
+  if (!control)
+    return (
+      <View accessible style={styles.row}>
+        {content}
+      </View>
+    )
   return (
     <Pressable
       {...control}

@@ -2,7 +2,7 @@ import { useLingui } from '@lingui/react/macro'
 import { useState } from 'react'
 import { TextInput, View } from 'react-native'
 import { createThemedStyles, fonts, radii, sizes, spacing } from '../theme'
-import { ALLOW_FONT_SCALING } from './fontScaling'
+import { ALLOW_FONT_SCALING, MAX_FONT_SCALE } from './fontScaling'
 import { typography, useTheme } from '../theme'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
@@ -37,7 +37,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps) {
         spellCheck={false}
         enterKeyHint="search"
         keyboardAppearance={scheme}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
         style={styles.input}
@@ -77,6 +77,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: fonts.regular,
     fontSize: typography.body.fontSize,
     color: colors.text,
+    textAlign: 'start',
     outlineStyle: 'solid',
     outlineWidth: 0
   },

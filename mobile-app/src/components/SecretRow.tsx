@@ -1,9 +1,8 @@
 import { useLingui } from '@lingui/react/macro'
 import { useIdentityChecks } from '../stores/identityStore'
-import { useCopySecret } from '../stores/useCopySecret'
+import { CopyButton } from './CopyButton'
 import { DetailRow } from './DetailRow'
 import { IconButton } from './IconButton'
-import { showToast } from './Toast'
 import { useAsyncAction } from './useAsyncAction'
 import { useTemporaryFlag } from './useTemporaryFlag'
 
@@ -20,7 +19,6 @@ interface SecretRowProps {
 export function SecretRow({ label, value, displayValue }: SecretRowProps) {
   const { t } = useLingui()
   const { authorizeSecretAccess } = useIdentityChecks()
-  const copySecret = useCopySecret()
   const [isRevealed, setIsRevealed] = useTemporaryFlag(value, REVEAL_MS)
 
   const [toggleReveal] = useAsyncAction(async () => {
@@ -28,9 +26,6 @@ export function SecretRow({ label, value, displayValue }: SecretRowProps) {
       !isRevealed &&
         (await authorizeSecretAccess(t`Confirm it’s you to reveal`))
     )
-  })
-  const [copyValue] = useAsyncAction(async () => {
-    if (await copySecret(() => value)) showToast(t`Copied`)
   })
 
   return (
@@ -46,12 +41,7 @@ export function SecretRow({ label, value, displayValue }: SecretRowProps) {
             label={isRevealed ? t`Hide ${label}` : t`Show ${label}`}
             onPress={toggleReveal}
           />
-          <IconButton
-            icon="content-copy"
-            iconSize={20}
-            label={t`Copy ${label}`}
-            onPress={copyValue}
-          />
+          <CopyButton label={t`Copy ${label}`} text={value} />
         </>
       }
     />

@@ -1,6 +1,12 @@
 import { useLingui } from '@lingui/react/macro'
-import { useLayoutEffect, type ReactNode } from 'react'
-import { Keyboard, Pressable, ScrollView, View } from 'react-native'
+import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react'
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Pressable,
+  ScrollView,
+  View
+} from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated'
 import { SlideInDown, SlideOutDown } from 'react-native-reanimated'
@@ -8,7 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { createThemedStyles, radii, sizes, spacing } from '../theme'
 import { IconButton } from './IconButton'
 import { SheetPortal } from './SheetHost'
-import { Text } from './Text'
+import { Text, type TextRef } from './Text'
 import { useAndroidBack } from './useAndroidBack'
 
 interface SheetProps {
@@ -42,7 +48,14 @@ function SheetLayer({
   const { t } = useLingui()
   const styles = useStyles()
   const insets = useSafeAreaInsets()
+  const titleRef = useRef<TextRef>(null)
   useAndroidBack(onClose)
+
+  // Neither screen reader moves to a dialog by itself.
+  useEffect(() => {
+    if (titleRef.current)
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus')
+  }, [])
 
   return (
     <>
@@ -82,7 +95,12 @@ function SheetLayer({
           >
             <View style={styles.header}>
               <View style={styles.titleRow}>
-                <Text role="heading" variant="heading" style={styles.title}>
+                <Text
+                  ref={titleRef}
+                  role="heading"
+                  variant="heading"
+                  style={styles.title}
+                >
                   {title}
                 </Text>
                 <IconButton icon="close" label={t`Close`} onPress={onClose} />

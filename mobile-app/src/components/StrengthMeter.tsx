@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native'
 import { radii, spacing, useTheme } from '../theme'
 import { Text } from './Text'
+import { useChangeAnnouncement } from './useAnnouncement'
 
 export type StrengthLevel = 0 | 1 | 2 | 3 | 4
 
@@ -23,6 +24,7 @@ interface StrengthMeterProps {
 export function StrengthMeter({ level, label, detail }: StrengthMeterProps) {
   const { colors } = useTheme()
   const color = LEVEL_COLORS[level]
+  useChangeAnnouncement(label)
   return (
     <View style={styles.meter}>
       <View aria-hidden style={styles.segments}>
@@ -36,7 +38,7 @@ export function StrengthMeter({ level, label, detail }: StrengthMeterProps) {
           />
         ))}
       </View>
-      <View aria-live="polite" style={styles.labels}>
+      <View accessible style={styles.labels}>
         <Text variant="label" color={color}>
           {label}
         </Text>

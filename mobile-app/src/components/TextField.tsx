@@ -1,7 +1,7 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { createThemedStyles, fonts, radii, sizes, spacing } from '../theme'
-import { ALLOW_FONT_SCALING } from './fontScaling'
+import { ALLOW_FONT_SCALING, MAX_FONT_SCALE } from './fontScaling'
 import { typography, useTheme } from '../theme'
 import { FieldError } from './FieldError'
 import { Text } from './Text'
@@ -60,7 +60,7 @@ export function TextField({
           spellCheck={false}
           importantForAutofill="no"
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           onFocus={(event) => {
@@ -115,12 +115,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: fonts.regular,
     fontSize: typography.bodyLarge.fontSize,
     color: colors.text,
+    textAlign: 'start',
     outlineStyle: 'solid',
     outlineWidth: 0
   },
   monospace: {
     fontFamily: fonts.mono,
-    fontVariant: typography.mono.fontVariant
+    fontVariant: typography.mono.fontVariant,
+    writingDirection: 'ltr'
   },
   multiline: {
     paddingVertical: 14,

@@ -138,11 +138,12 @@ export const typography = {
     ...createTextStyle(fonts.semiBold, 12, 16, 0.6),
     textTransform: 'uppercase'
   },
-  code: createTextStyle(fonts.mono, 26, 32),
+  code: { ...createTextStyle(fonts.mono, 26, 32), writingDirection: 'ltr' },
   // JetBrains Mono joins pairs such as != and ->, which would misrepresent a password.
   mono: {
     ...createTextStyle(fonts.mono, 16, 23),
-    fontVariant: ['no-contextual']
+    fontVariant: ['no-contextual'],
+    writingDirection: 'ltr'
   }
 } satisfies Record<string, TextStyle>
 

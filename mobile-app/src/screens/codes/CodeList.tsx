@@ -11,6 +11,7 @@ import { Chip } from '../../components/Chip'
 import { useSession } from '../../stores/scopes'
 import { useVaultSettings } from '../../stores/vaultHooks'
 import { FilterBar } from '../home/FilterBar'
+import { HomeNotices } from '../home/HomeNotices'
 import { groupByTag } from '../home/tags'
 import { VaultList } from '../home/VaultList'
 import { useOpenItem } from '../items/useOpenItem'
@@ -64,6 +65,7 @@ export function CodeList({ entries }: { entries: readonly OtpEntry[] }) {
       <VaultList
         ref={listRef}
         data={selectedGroup?.items ?? sortedEntries}
+        ListHeaderComponent={HomeNotices}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <CodeRow entry={item} onOpen={openItem} />}
       />

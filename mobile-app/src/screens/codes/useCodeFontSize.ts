@@ -1,5 +1,5 @@
 import { useWindowDimensions } from 'react-native'
-import { MAX_LARGE_FONT_SCALE } from '../../components/Text'
+import { MAX_LARGE_FONT_SCALE } from '../../components/fontScaling'
 import { sizes, typography } from '../../theme'
 
 /** Of JetBrains Mono, in em. */

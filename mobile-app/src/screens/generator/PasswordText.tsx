@@ -30,10 +30,7 @@ export function PasswordText({
       aria-label={password}
       // Android's default strategy may add a hyphen or break early.
       textBreakStrategy="simple"
-      style={[
-        styles.text,
-        password.length <= MAX_LARGE_TEXT_LENGTH && styles.large
-      ]}
+      style={password.length <= MAX_LARGE_TEXT_LENGTH && styles.large}
     >
       {password.match(CHARACTER_RUN_PATTERN)?.map((run, index) => (
         <NativeText key={index} style={{ color: getRunColor(run) }}>
@@ -45,6 +42,5 @@ export function PasswordText({
 }
 
 const styles = StyleSheet.create({
-  text: { writingDirection: 'ltr' },
   large: { fontSize: 21, lineHeight: 28 }
 })

@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { Pressable, View } from 'react-native'
+import { MAX_TAB_FONT_SCALE } from '../../components/fontScaling'
 import { Text } from '../../components/Text'
 import { createThemedStyles, opacities, radii, sizes } from '../../theme'
 import { spacing, useTheme } from '../../theme'
@@ -55,7 +56,7 @@ export function TabBar({
                 variant="label"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
                 style={styles.label}
               >
                 {title}

@@ -9,10 +9,7 @@ import { SearchField } from '../../components/SearchField'
 import { useAndroidBack } from '../../components/useAndroidBack'
 import { useSessionValue } from '../../stores/vaultHooks'
 import { spacing } from '../../theme'
-import { BackupReminder } from '../backup/BackupReminder'
-import { ClockWarning } from '../sync/ClockWarning'
-import { SyncNotice } from '../sync/SyncNotice'
-import { DamagedRecordsBanner } from './DamagedRecordsBanner'
+import { HomeNotices } from './HomeNotices'
 import { SearchResults } from './SearchResults'
 import { TabHeader } from './TabHeader'
 
@@ -20,7 +17,7 @@ interface TabScreenProps {
   title: string
   /** The button beside the search field. */
   addAction?: { label: string; onPress: () => void }
-  /** True for content that does not scroll itself, such as an empty state. */
+  /** True for content that does not scroll itself, such as an empty state. A list shows HomeNotices as its own header. */
   isScrollable?: boolean
   children: ReactNode
 }
@@ -46,6 +43,7 @@ export function TabScreen({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.scrollContent}
     >
+      <HomeNotices />
       {children}
     </ScrollView>
   ) : (
@@ -55,9 +53,6 @@ export function TabScreen({
   return (
     <Screen isTab isScrollable={false}>
       <TabHeader title={title} />
-      <DamagedRecordsBanner />
-      <ClockWarning />
-      <SyncNotice />
       {hasItems && (
         <View style={styles.searchRow}>
           <View style={styles.searchField}>
@@ -72,7 +67,6 @@ export function TabScreen({
           )}
         </View>
       )}
-      {!isSearching && <BackupReminder />}
       {isSearching ? (
         <SearchResults query={query} onClear={() => setQuery('')} />
       ) : (
@@ -85,5 +79,5 @@ export function TabScreen({
 const styles = StyleSheet.create({
   searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   searchField: { flex: 1 },
-  scrollContent: { flexGrow: 1 }
+  scrollContent: { flexGrow: 1, paddingTop: spacing.sm }
 })

@@ -11,6 +11,7 @@ import { CardSegment } from '../../components/Card'
 import { EmptyState } from '../../components/EmptyState'
 import { useSecurityReport } from '../../stores/securityStore'
 import { useDocument } from '../../stores/vaultHooks'
+import { HomeNotices } from '../home/HomeNotices'
 import { VaultList } from '../home/VaultList'
 import { LoginFilterBar } from './LoginFilterBar'
 import { getLoginBadge, LoginRow } from './LoginRow'
@@ -45,6 +46,7 @@ export function LoginList({ logins }: { logins: readonly Login[] }) {
           key={`${filter}-${sortOrder}`}
           data={visibleLogins}
           extraData={report}
+          ListHeaderComponent={HomeNotices}
           keyExtractor={(login) => login.id}
           renderItem={({ item: login, index }) => (
             <CardSegment

@@ -1,11 +1,11 @@
 import { useLingui } from '@lingui/react/macro'
 import { formatUrl, getWebUrl } from '@sixfold/vault-core/logins/loginUrls'
+import { CopyButton } from '../../components/CopyButton'
 import { DetailRow } from '../../components/DetailRow'
 import { IconButton } from '../../components/IconButton'
 import { Text } from '../../components/Text'
 import { useAsyncAction } from '../../components/useAsyncAction'
 import { useServices } from '../../stores/scopes'
-import { CopyButton } from '../notes/CopyButton'
 
 /** Opens only `http` and `https`. Any other address can only be copied. */
 export function WebsiteRow({ url }: { url: string }) {

@@ -12,12 +12,12 @@ import { Pressable, View } from 'react-native'
 import { Badge } from '../../components/Badge'
 import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
+import { CopyButton } from '../../components/CopyButton'
 import { CheckMark } from '../../components/ListRow'
 import { Text } from '../../components/Text'
 import { useAsyncAction } from '../../components/useAsyncAction'
 import { useServices, useSession } from '../../stores/scopes'
 import { createThemedStyles, sizes, spacing } from '../../theme'
-import { CopyButton } from './CopyButton'
 
 export function BackupCodeList({ note }: { note: Note }) {
   const { t } = useLingui()

@@ -13,6 +13,7 @@ import { FormTextField } from '../../components/FormField'
 import { Icon } from '../../components/Icon'
 import { Text } from '../../components/Text'
 import { showToast } from '../../components/Toast'
+import { useChangeAnnouncement } from '../../components/useAnnouncement'
 import { useAsyncAction } from '../../components/useAsyncAction'
 import { useServices } from '../../stores/scopes'
 import { createThemedStyles, radii, spacing } from '../../theme'
@@ -79,16 +80,19 @@ function CodesPreview({
   const { t } = useLingui()
   const styles = useStyles()
   const { codes, otherLines } = parseBackupCodes(text, knownValues)
-  if (codes.length === 0) return null
-
   const codeCount = codes.length
+  const summary = plural(codeCount, {
+    one: '# code found',
+    other: '# codes found'
+  })
+  useChangeAnnouncement(summary)
+  if (codeCount === 0) return null
+
   return (
     <Card isPadded>
       <View style={styles.summary}>
         <Icon name="check-circle-outline" size={20} color="primary" />
-        <Text variant="bodyStrong" aria-live="polite">
-          {plural(codeCount, { one: '# code found', other: '# codes found' })}
-        </Text>
+        <Text variant="bodyStrong">{summary}</Text>
       </View>
       <View style={styles.codes}>
         {codes.slice(0, MAX_PREVIEW_COUNT).map(({ value }) => (

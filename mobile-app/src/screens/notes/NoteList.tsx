@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react'
 import { CardSegment } from '../../components/Card'
 import { Chip } from '../../components/Chip'
 import { FilterBar } from '../home/FilterBar'
+import { HomeNotices } from '../home/HomeNotices'
 import { groupByTag } from '../home/tags'
 import { VaultList } from '../home/VaultList'
 import { NoteRow } from './NoteRow'
@@ -38,6 +39,7 @@ export function NoteList({ notes }: { notes: readonly Note[] }) {
       <VaultList
         key={activeFilter?.key}
         data={visibleNotes}
+        ListHeaderComponent={HomeNotices}
         keyExtractor={(note) => note.id}
         renderItem={({ item, index }) => (
           <CardSegment

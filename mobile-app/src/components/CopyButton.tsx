@@ -1,8 +1,8 @@
 import { useLingui } from '@lingui/react/macro'
-import { IconButton } from '../../components/IconButton'
-import { showToast } from '../../components/Toast'
-import { useAsyncAction } from '../../components/useAsyncAction'
-import { useCopySecret } from '../../stores/useCopySecret'
+import { IconButton } from './IconButton'
+import { showToast } from './Toast'
+import { useAsyncAction } from './useAsyncAction'
+import { useCopySecret } from '../stores/useCopySecret'
 
 export function CopyButton({ label, text }: { label: string; text: string }) {
   const { t } = useLingui()
