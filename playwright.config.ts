@@ -7,6 +7,7 @@ const baseURL = `http://127.0.0.1:${PORT}`
 export default defineConfig({
   testDir: 'test/e2e',
   forbidOnly: Boolean(process.env.CI),
+  workers: 2,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },

@@ -1,19 +1,20 @@
 // Usage: npm run screenshots -- [NAME_PREFIX…] [--url URL] [--output DIRECTORY] [--theme dark|light]
-//          [--width PIXELS] [--language TAG] [--scale FACTOR]
+//          [--width PIXELS] [--height PIXELS] [--language TAG] [--font-scale FACTOR] [--scale FACTOR]
+import { mkdir } from 'node:fs/promises'
 import path from 'node:path'
 import { parseArgs } from 'node:util'
-import { type Browser, chromium, type Page } from '@playwright/test'
+import { chromium, type Page } from '@playwright/test'
+import sharp from 'sharp'
 import { findChromium } from './findChromium'
-import type { ScenarioSummary } from './scenarios/scenario'
+import {
+  openScenarioPlayer,
+  SCENARIO_CONTEXT_OPTIONS,
+  THEMES
+} from './scenarioPlayer'
 
-const PHONE_SIZE = { width: 390, height: 844 }
-const THEMES = ['dark', 'light'] as const
-/** The first load waits for Vite to bundle the libraries. */
+/** A development server bundles the libraries during the first load. */
 const LOAD_TIMEOUT_MS = 300_000
-/** Lets transitions and lazily loaded icons finish. */
-const SETTLE_DELAY_MS = 500
-
-type Theme = (typeof THEMES)[number]
+const BUILD_DIRECTORY = path.resolve('build/screenshot-preview')
 
 const { values: options, positionals: namePrefixes } = parseArgs({
   allowPositionals: true,
@@ -22,117 +23,53 @@ const { values: options, positionals: namePrefixes } = parseArgs({
     output: { type: 'string', default: 'docs/screenshots' },
     theme: { type: 'string' },
     width: { type: 'string' },
+    height: { type: 'string' },
     language: { type: 'string' },
+    'font-scale': { type: 'string', default: '1' },
     scale: { type: 'string', default: '1.5' }
   }
 })
 
 async function startPreview() {
   if (options.url) return { url: options.url, stop: async () => {} }
-  const { createServer } = await import('vite')
-  const server = await createServer({
-    // A free port and a separate cache leave a running preview undisturbed.
-    cacheDir: path.resolve('node_modules/.vite-screenshots'),
-    server: { port: 0 }
-  })
-  await server.listen()
+  const vite = await import('vite')
+  const build = { outDir: BUILD_DIRECTORY }
+  await vite.build({ build, logLevel: 'warn' })
+  const server = await vite.preview({ build, preview: { port: 0 } })
   return { url: server.resolvedUrls!.local[0]!, stop: () => server.close() }
 }
 
-async function openPage(browser: Browser, theme: Theme): Promise<Page> {
-  const page = await browser.newPage({
-    colorScheme: theme,
-    deviceScaleFactor: Number(options.scale),
-    locale: 'en-US',
-    timezoneId: 'UTC',
-    reducedMotion: 'reduce'
-  })
-  page.setDefaultTimeout(LOAD_TIMEOUT_MS)
-  // Intercepts Vite's hot-reload socket, so that an edit cannot reload the page during a capture.
-  await page.routeWebSocket(/\/\?token=/, () => {})
-  return page
+/** A palette makes the file about a third of the size. */
+async function saveScreenshot(page: Page, fileName: string) {
+  await sharp(await page.screenshot())
+    .png({ palette: true, dither: 0, effort: 4 })
+    .toFile(path.join(options.output, fileName))
 }
 
-/** Loads `url` and waits until `isReady` holds in the page. Rejects as soon as a script fails to load or throws. */
-async function loadPage(page: Page, url: URL, isReady: () => unknown) {
-  const failure = new Promise<never>((_resolve, reject) => {
-    page.on('pageerror', reject)
-    page.on('response', (response) => {
-      const isAppScript =
-        response.request().resourceType() === 'script' &&
-        !response.url().includes('.scenarios.ts')
-      if (isAppScript && response.status() >= 400) {
-        reject(new Error(`${response.url()} returned ${response.status()}`))
-      }
-    })
+async function captureScenarios(page: Page, previewUrl: string) {
+  const player = await openScenarioPlayer(page, previewUrl, {
+    width: options.width ? Number(options.width) : undefined,
+    height: options.height ? Number(options.height) : undefined,
+    fontScale: Number(options['font-scale']),
+    language: options.language
   })
-  try {
-    await Promise.race([
-      failure,
-      page.goto(url.href).then(() => page.waitForFunction(isReady))
-    ])
-  } finally {
-    await page.removeAllListeners('pageerror', { behavior: 'default' })
-    await page.removeAllListeners('response', { behavior: 'default' })
-  }
-}
+  const scenarios = player.scenarios.filter(
+    ({ name }) =>
+      namePrefixes.length === 0 ||
+      namePrefixes.some((prefix) => name.startsWith(prefix))
+  )
+  if (scenarios.length === 0)
+    throw new Error(`No scenario name starts with ${namePrefixes.join(' or ')}`)
+  const themes = THEMES.filter((theme) => theme === (options.theme ?? theme))
 
-async function listScenarios(browser: Browser, phoneUrl: URL) {
-  const page = await openPage(browser, 'dark')
-  await loadPage(page, phoneUrl, () => window.listScenarios !== undefined)
-  const list = await page.evaluate(() => window.listScenarios!())
-  await page.close()
-  return list
-}
-
-/** Returns the errors. The picture is saved even then, to show where the scenario stopped. */
-async function captureScenario(
-  page: Page,
-  phoneUrl: URL,
-  scenario: ScenarioSummary,
-  filePath: string
-): Promise<string[]> {
-  const url = new URL(phoneUrl)
-  url.searchParams.set('scenario', scenario.name)
-  if (options.language) url.searchParams.set('language', options.language)
-  await page.goto('about:blank')
-  await page.setViewportSize({
-    width: Number(options.width ?? scenario.width ?? PHONE_SIZE.width),
-    height: scenario.height ?? PHONE_SIZE.height
-  })
-
-  const errors: string[] = []
-  page.on('console', (message) => {
-    if (message.type() === 'error') errors.push(message.text())
-  })
-  try {
-    await loadPage(page, url, () => window.scenarioResult)
-    page.on('pageerror', (error) => errors.push(String(error)))
-    const scenarioError = await page.evaluate(
-      () => window.scenarioResult?.error
-    )
-    if (scenarioError) errors.push(scenarioError)
-    await page.waitForTimeout(SETTLE_DELAY_MS)
-  } catch (error) {
-    errors.push(String(error))
-  }
-  await page.screenshot({ path: filePath })
-  await page.removeAllListeners(undefined, { behavior: 'default' })
-  return errors
-}
-
-async function captureTheme(
-  browser: Browser,
-  phoneUrl: URL,
-  scenarios: ScenarioSummary[],
-  theme: Theme
-) {
-  const page = await openPage(browser, theme)
+  await mkdir(options.output, { recursive: true })
   for (const scenario of scenarios) {
-    const filePath = path.join(options.output, `${scenario.name}-${theme}.png`)
-    const errors = await captureScenario(page, phoneUrl, scenario, filePath)
-    console.log(`${errors.length === 0 ? 'ok    ' : 'FAILED'} ${filePath}`)
-    for (const error of new Set(errors)) reportError(`  ${error}`)
+    // The picture is saved after a failed step too, to show where the scenario stopped.
+    const errors = await player.playScenario(scenario, themes, (theme) =>
+      saveScreenshot(page, `${scenario.name}-${theme}.png`)
+    )
+    console.log(`${errors.length === 0 ? 'ok    ' : 'FAILED'} ${scenario.name}`)
+    for (const error of errors) reportError(`  ${error}`)
   }
 }
 
@@ -149,25 +86,14 @@ async function captureScreenshots() {
     args: ['--disable-lcd-text', '--font-render-hinting=none']
   })
   try {
-    const phoneUrl = new URL('phone.html', preview.url)
-    const { scenarios, loadErrors } = await listScenarios(browser, phoneUrl)
-    loadErrors.forEach((error) => reportError(error))
-    const selectedScenarios = scenarios.filter(
-      ({ name }) =>
-        namePrefixes.length === 0 ||
-        namePrefixes.some((prefix) => name.startsWith(prefix))
-    )
-    if (selectedScenarios.length === 0) {
-      throw new Error(
-        `No scenario name starts with ${namePrefixes.join(' or ')}`
-      )
-    }
-    const themes = THEMES.filter((theme) => theme === (options.theme ?? theme))
-    await Promise.all(
-      themes.map((theme) =>
-        captureTheme(browser, phoneUrl, selectedScenarios, theme)
-      )
-    )
+    const page = await browser.newPage({
+      ...SCENARIO_CONTEXT_OPTIONS,
+      deviceScaleFactor: Number(options.scale)
+    })
+    page.setDefaultTimeout(LOAD_TIMEOUT_MS)
+    // Intercepts Vite's hot-reload socket, so that an edit cannot reload the page during a capture.
+    await page.routeWebSocket(/\/\?token=/, () => {})
+    await captureScenarios(page, preview.url)
   } finally {
     await browser.close()
     await preview.stop()

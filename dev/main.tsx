@@ -1,10 +1,11 @@
 import { createRoot } from 'react-dom/client'
 import { registerFonts } from './preview/fonts'
+import { simulateFontScale } from './preview/fontScale'
 import { Phone } from './preview/Phone'
 import { previewOptions } from './preview/previewOptions'
 import { createPreviewSession } from './preview/previewSession'
-import { playScenario, publishScenarioList } from './scenarios/scenarioRunner'
 
+if (previewOptions.fontScale !== 1) simulateFontScale(previewOptions.fontScale)
 await registerFonts(document)
 const session = await createPreviewSession()
 
@@ -17,7 +18,13 @@ if (panelElement) {
   createRoot(panelElement).render(<Panel session={session} />)
 }
 
-publishScenarioList()
-if (previewOptions.scenario)
-  await playScenario(session, previewOptions.scenario)
-else await session.openSavedDevice()
+if (previewOptions.scenario === null) {
+  await session.openSavedDevice()
+} else {
+  const { createScenarioApi } = await import('./scenarios/scenarioRunner')
+  const api = createScenarioApi(session)
+  window.scenarioApi = api
+  // With an empty name, a script chooses the scenarios.
+  if (previewOptions.scenario) await api.playScenario(previewOptions.scenario)
+  if (previewOptions.language) await api.setLanguage(previewOptions.language)
+}

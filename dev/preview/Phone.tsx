@@ -1,4 +1,7 @@
+import { i18n } from '@lingui/core'
+import { type ReactNode, useSyncExternalStore } from 'react'
 import { createPortal } from 'react-dom'
+import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { App } from '../../mobile-app/src/App'
 import { CredentialSheet } from '../../mobile-app/src/CredentialSheet'
@@ -13,9 +16,26 @@ export function Phone({ session }: { session: PreviewSession }) {
 
   return (
     <>
-      <Screens device={device} />
+      <LanguageRoot>
+        <Screens device={device} />
+      </LanguageRoot>
       {createPortal(<SystemUi device={device} />, document.body)}
     </>
+  )
+}
+
+const subscribeToLanguage = (listener: () => void) =>
+  i18n.on('change', listener)
+
+/** react-native-web mirrors start and end styles by its own `lang` prop, not by the `direction` style. */
+function LanguageRoot({ children }: { children: ReactNode }) {
+  const webProps = {
+    lang: useSyncExternalStore(subscribeToLanguage, () => i18n.locale)
+  }
+  return (
+    <View {...webProps} style={{ flex: 1 }}>
+      {children}
+    </View>
   )
 }
 

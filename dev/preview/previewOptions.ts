@@ -6,6 +6,7 @@ export const previewOptions = {
   scenario: parameters.get('scenario'),
   theme: parameters.get('theme'),
   width: parameters.get('width'),
+  fontScale: Number(parameters.get('fontScale') ?? 1),
   language: parameters.get('language'),
   platform: parameters.get('platform') === 'android' ? 'android' : 'ios'
 } as const

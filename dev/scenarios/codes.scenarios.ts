@@ -1,10 +1,8 @@
-import { BACKUP_STATUS } from '@sixfold/vault-core/backup/backupStatus'
 import {
   createLoginContent,
   createNoteContent
 } from '@sixfold/vault-core/vault/itemContent'
 import { buildOtpItem, SAMPLE_ITEMS } from '../sample-vault/sampleItems'
-import type { VaultSeed } from '../sample-vault/seedVault'
 import { type Scenario, SCENARIO_TIME } from './scenario'
 import type { ScenarioSteps } from './scenarioSteps'
 
@@ -47,12 +45,7 @@ async function openEditForm({ press }: ScenarioSteps) {
   await press('Edit')
 }
 
-const snoozeBackupReminder: VaultSeed['edit'] = (session) =>
-  session.updateDocument(BACKUP_STATUS, () => ({
-    reminderDismissedAt: SCENARIO_TIME
-  }))
-
-const codeScenarios: (Scenario & { vault?: VaultSeed })[] = [
+export const scenarios: Scenario[] = [
   { name: 'codes-list' },
   { name: 'codes-empty', vault: { items: [] } },
   {
@@ -121,8 +114,3 @@ const codeScenarios: (Scenario & { vault?: VaultSeed })[] = [
     }
   }
 ]
-
-export const scenarios: Scenario[] = codeScenarios.map((scenario) => ({
-  ...scenario,
-  vault: { edit: snoozeBackupReminder, ...scenario.vault }
-}))

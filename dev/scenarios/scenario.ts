@@ -17,24 +17,34 @@ export interface Scenario {
   width?: number
   /** The screenshot's height, if not 844. */
   height?: number
-  /** A BCP 47 tag. */
-  language?: string
+  /** Part of a console error that does not fail the scenario. */
+  expectedError?: string
   /** Runs after the vault is created and before the app launches. */
   prepare?: (device: SimulatedDevice) => void | Promise<void>
   /** Runs after the launch, and after the unlock if there is one. */
   run?: (steps: ScenarioSteps) => Promise<unknown>
 }
 
-export type ScenarioSummary = Pick<Scenario, 'name' | 'width' | 'height'>
+export interface ScenarioSummary extends Pick<
+  Scenario,
+  'name' | 'width' | 'height' | 'expectedError'
+> {
+  fileName: string
+}
+
+/** What the page offers to the screenshot script and the accessibility test. */
+export interface ScenarioApi {
+  listScenarios(): ScenarioSummary[]
+  /** Replaces the running app with a new one on a new device. Rejects when a step fails. */
+  playScenario(name: string): Promise<void>
+  /** Switches the running app, since the steps find controls by their English names. */
+  setLanguage(tag: string): Promise<void>
+  /** Resolves when the DOM has stopped changing. */
+  waitUntilIdle(): Promise<void>
+}
 
 declare global {
   interface Window {
-    /** For the screenshot script. */
-    listScenarios?: () => Promise<{
-      scenarios: ScenarioSummary[]
-      loadErrors: string[]
-    }>
-    /** Set when the scenario has ended. */
-    scenarioResult?: { error: string | null }
+    scenarioApi?: ScenarioApi
   }
 }

@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react'
 import { previewOptions } from '../../preview/previewOptions'
-import { loadScenarios } from '../../scenarios/scenarioRunner'
 import { Select } from '../controls'
 import type { PanelSection } from '../panelSection'
 
@@ -16,8 +15,8 @@ function ViewControls() {
   const [scenarioNames, setScenarioNames] = useState<string[]>([])
 
   useEffect(() => {
-    void loadScenarios().then(({ scenarios }) =>
-      setScenarioNames(scenarios.map(({ name }) => name))
+    void import('../../scenarios/scenarioRunner').then(({ SCENARIOS }) =>
+      setScenarioNames(SCENARIOS.map(({ name }) => name))
     )
   }, [])
 
@@ -51,6 +50,15 @@ function ViewControls() {
           ['430', '430']
         ]}
         onChange={(width) => setPageParameter('width', width)}
+      />
+      <Select
+        label="Text size"
+        value={String(previewOptions.fontScale)}
+        options={[
+          ['1', '100%'],
+          ['2', '200%']
+        ]}
+        onChange={(fontScale) => setPageParameter('fontScale', fontScale)}
       />
     </>
   )
