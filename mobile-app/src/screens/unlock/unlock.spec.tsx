@@ -30,7 +30,7 @@ async function submitPassword(password: string) {
   await fill('Master password', password)
   await press('Unlock')
   await waitFor(() =>
-    expect(screen.queryByRole('button', { busy: true })).toBeNull()
+    expect(screen.queryAllByRole('button', { busy: true }).length).toBe(0)
   )
 }
 
