@@ -96,7 +96,7 @@ export const scenarios: Scenario[] = [
   createUnlockScenario(
     'location-unlock-locating',
     { delayMs: Infinity },
-    'Checking your location…'
+    'It opens only in your safe zones.'
   ),
   createUnlockScenario(
     'location-unlock-outside',

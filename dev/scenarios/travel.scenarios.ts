@@ -116,7 +116,7 @@ export const scenarios: Scenario[] = [
     prepare: seedTravelMode,
     async run({ press }) {
       await press(/Logins/, 'tab')
-      await press(/^GitHub/)
+      await press(/^Cloudflare/)
       await press(/^Travel-safe/, 'switch')
     }
   }

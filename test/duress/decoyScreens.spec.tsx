@@ -3,7 +3,9 @@ import {
   removeMasterPassword
 } from '@sixfold/vault-core/unlock/changeUnlockMethods'
 import { saveWidgetsEnabled } from '@sixfold/vault-core/widgets/widgetSettings'
+import { AUTOFILL_SETTINGS } from '@sixfold/vault-core/autofill/suggestions'
 import { screen, waitFor } from '@testing-library/react-native'
+import { buildLoginItem } from '../../dev/sample-vault/sampleLogins'
 import { seedPremium } from '../../dev/sample-vault/seedPremium'
 import { SAMPLE_DECOY_PASSWORD } from '../../dev/sample-vault/seedProtections'
 import { pairSession } from '../../dev/sample-vault/seedSync'
@@ -31,6 +33,7 @@ const SETTINGS_ROWS = [
   /^Import/,
   /^Export/,
   /^Recently deleted/,
+  /^AutoFill/,
   /^Widgets/,
   /^About Sixfold/
 ]
@@ -78,7 +81,7 @@ async function readAllScreens(password: string) {
     await visit(name)
     await press('Back')
   }
-  await visit(/^Security\s*Unlock/)
+  await visit('Security')
   for (const name of [/^Master password/, /^Travel mode/, /^Location lock/]) {
     await visit(name)
     await press('Back')
@@ -178,4 +181,23 @@ it('withdraws the widgets’ secrets when a decoy is set', async () => {
   await setDecoyPassword(SAMPLE_DECOY_PASSWORD)
 
   expect(device.widgets.getPayload()).toBeNull()
+})
+
+it('withdraws the AutoFill suggestions when a decoy is set', async () => {
+  const device = await createPremiumDevice({
+    items: [buildLoginItem({ title: 'Bank', urls: ['https://bank.example'] })],
+    hasBiometrics: true,
+    edit: (session) =>
+      session.updateDocument(AUTOFILL_SETTINGS, () => ({
+        hasSuggestions: true
+      }))
+  })
+  const readSuggestions = () =>
+    JSON.stringify(device.credentialProvider.getIdentities())
+  await launchApp(device)
+  await waitFor(() => expect(readSuggestions()).toContain('bank.example'))
+
+  await setDecoyPassword(SAMPLE_DECOY_PASSWORD)
+
+  expect(readSuggestions()).not.toContain('bank.example')
 })

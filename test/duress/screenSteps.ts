@@ -6,8 +6,7 @@ import { fill, press } from '../support/userActions'
 export async function pressInSecuritySettings(
   ...buttonNames: (string | RegExp)[]
 ): Promise<void> {
-  for (const name of ['Settings', /^Security\s*Unlock/, ...buttonNames])
-    await press(name)
+  for (const name of ['Settings', 'Security', ...buttonNames]) await press(name)
 }
 
 export async function confirmPassword(

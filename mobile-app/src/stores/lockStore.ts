@@ -44,6 +44,8 @@ interface LockState {
   locationStatus: LocationStatus
   followUp: UnlockFollowUp | null
   setFollowUp(followUp: UnlockFollowUp | null): void
+  /** A refusal left on the lock screen would reveal a vault other than the decoy that opens next. */
+  clearLocationRefusal(): void
   /** Opens the database and shows onboarding or the lock screen. */
   start(): Promise<void>
   createVault(options: CreateVaultOptions): Promise<CreateVaultResult>
@@ -124,6 +126,10 @@ export const getLockStore = defineAppStore<LockState>((app) => (set, get) => {
     followUp: null,
 
     setFollowUp: (followUp) => set({ followUp }),
+
+    clearLocationRefusal() {
+      if (get().locationStatus !== 'locating') set({ locationStatus: null })
+    },
 
     start: () => showLockScreen(false),
 

@@ -14,7 +14,9 @@ export async function enterTravelMode(
 ): Promise<SyncError | null> {
   assertHasMasterPassword(session)
   const result = await engine.syncNow({ travelTransition: 'enter' })
-  return result.status === 'failure' ? result.error : null
+  return result.status === 'failure' && !isTravelModeOn(session)
+    ? result.error
+    : null
 }
 
 /** Needs only the download, so neither a lapsed subscription nor an expired sign-in prevents it. */

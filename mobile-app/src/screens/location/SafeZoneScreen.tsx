@@ -102,7 +102,7 @@ export function SafeZoneScreen() {
         name="coordinates"
         label={t`Coordinates`}
         placeholder="48.85837, 2.29448"
-        hint={t`Latitude, then longitude. You can paste them from a map app.`}
+        hint={t`Latitude, then longitude, as a map app copies them.`}
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
         formatError={() =>

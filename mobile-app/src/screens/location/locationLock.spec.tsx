@@ -14,7 +14,8 @@ import {
 import {
   createDeviceWithVault,
   launchApp,
-  restartApp
+  restartApp,
+  suspendApp
 } from '../../../../test/support/renderApp'
 import { fill, press } from '../../../../test/support/userActions'
 
@@ -58,6 +59,15 @@ it('shows that it is waiting for a position', async () => {
     await screen.findByLabelText('Checking your location…')
   ).toBeOnTheScreen()
   await screen.findAllByRole('tab')
+})
+
+it('forgets a refusal when the user leaves the app', async () => {
+  const device = await launchAt(SAMPLE_COORDINATES.abroad)
+  await screen.findByText('You’re outside your safe zones')
+
+  await suspendApp(device, 1000)
+
+  expect(screen.queryByText('You’re outside your safe zones')).toBeNull()
 })
 
 it('falls back to the master password without the permission', async () => {

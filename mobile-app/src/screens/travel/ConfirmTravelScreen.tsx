@@ -85,7 +85,7 @@ export function ConfirmTravelScreen() {
           <SwitchRow
             icon="map-marker-off-outline"
             title={t`Turn off location lock`}
-            subtitle={t`It would keep your vault closed on the trip`}
+            subtitle={t`It would lock you out on the trip`}
             isOn={endsLocationLock}
             onChange={setEndsLocationLock}
           />

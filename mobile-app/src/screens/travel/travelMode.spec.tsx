@@ -1,3 +1,4 @@
+import { AUTOFILL_SETTINGS } from '@sixfold/vault-core/autofill/suggestions'
 import { screen } from '@testing-library/react-native'
 import { buildLoginItem } from '../../../../dev/sample-vault/sampleLogins'
 import {
@@ -21,7 +22,7 @@ import {
   launchAndUnlock
 } from '../../../../test/support/syncedApp'
 import { buildTestOtpItem } from '../../../../test/support/testVault'
-import { press } from '../../../../test/support/userActions'
+import { fill, press } from '../../../../test/support/userActions'
 
 const SEED: VaultSeed = {
   password: SAMPLE_PASSWORD,
@@ -62,6 +63,63 @@ it('shows only travel-safe items once it is on', async () => {
   expect(screen.queryByText('Exchange')).toBeNull()
 })
 
+describe('a hidden login', () => {
+  async function hideLogin() {
+    const device = await launchSynced({
+      items: [
+        buildLoginItem({
+          title: 'Hotel',
+          urls: ['https://hotel.example'],
+          travelSafe: true
+        }),
+        buildLoginItem({
+          title: 'Offshore',
+          urls: ['https://offshore.example'],
+          password: 'password123'
+        })
+      ],
+      edit: (session) =>
+        session.updateDocument(AUTOFILL_SETTINGS, () => ({
+          hasSuggestions: true
+        }))
+    })
+    await pressInSecuritySettings(/^Travel mode/, 'Turn on travel mode')
+    await confirmTravelMode()
+    for (let screenCount = 0; screenCount < 3; screenCount++)
+      await press('Back')
+    return device
+  }
+
+  it('is not found by search', async () => {
+    await hideLogin()
+
+    await fill('Search your vault', 'o')
+
+    expect(
+      screen
+        .queryAllByText(/^(Hotel|Offshore)$/)
+        .map(({ children }) => children)
+    ).toEqual([['Hotel']])
+  })
+
+  it('is withdrawn from the AutoFill suggestions', async () => {
+    const device = await hideLogin()
+
+    const identities = JSON.stringify(device.credentialProvider.getIdentities())
+
+    expect(identities.match(/\w+\.example/g)).toEqual(['hotel.example'])
+  })
+
+  it('does not count in the security centre', async () => {
+    await hideLogin()
+
+    await press('Settings')
+    await press('Security centre')
+
+    expect(await screen.findByText('0 of 1')).toBeOnTheScreen()
+  })
+})
+
 it('saves the choices of the bulk screen', async () => {
   await launchSynced()
   await pressInSecuritySettings(/^Travel mode/, /^Travel-safe items/)
@@ -95,8 +153,8 @@ it('switches the location lock off for the trip', async () => {
   await press('Back')
 
   expect(
-    await screen.findByRole('button', { name: /^Location lock.*Off$/ })
-  ).toBeOnTheScreen()
+    await screen.findByRole('button', { name: 'Location lock' })
+  ).toHaveTextContent(/Off/)
 })
 
 it.each(['Backup', 'Export'])('blocks %s on the trip', async (name) => {
