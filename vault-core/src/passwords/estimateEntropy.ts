@@ -1,6 +1,7 @@
 import { ZxcvbnFactory, type MatchEstimated } from '@zxcvbn-ts/core'
 import * as commonLanguage from '@zxcvbn-ts/language-common'
 import * as englishLanguage from '@zxcvbn-ts/language-en'
+import { createWordMatcher } from './wordMatcher'
 
 // This module holds 2 MB of dictionaries. Load it with a dynamic import.
 
@@ -15,10 +16,40 @@ const CHARACTER_POOLS = [
   { pattern: /[^ -~]/, size: 64 }
 ]
 
-const zxcvbn = new ZxcvbnFactory({
-  dictionary: { ...commonLanguage.dictionary, ...englishLanguage.dictionary },
-  graphs: commonLanguage.adjacencyGraphs
+/** Below this, a list is a sequence such as the months, which zxcvbn must index itself to find runs of. */
+const MIN_RANKED_LIST_LENGTH = 1000
+/** zxcvbn's figure for any word of a diceware list, which is in alphabetical order. */
+const DICEWARE_RANK = 6 ** 5 / 2
+
+const wordLists = Object.entries({
+  ...commonLanguage.dictionary,
+  ...englishLanguage.dictionary
 })
+
+const zxcvbn = new ZxcvbnFactory(
+  {
+    dictionary: Object.fromEntries(
+      wordLists.filter(([, words]) => words.length < MIN_RANKED_LIST_LENGTH)
+    ),
+    graphs: commonLanguage.adjacencyGraphs
+  },
+  { words: createWordMatcher(rankWords()) }
+)
+
+/** Each word's lowest rank in any list. */
+function rankWords(): Map<string, number> {
+  const ranksByWord = new Map<string, number>()
+  for (const [name, words] of wordLists) {
+    if (words.length < MIN_RANKED_LIST_LENGTH) continue
+    const isDiceware = name.startsWith('diceware')
+    words.forEach((word, index) => {
+      const rank = isDiceware ? DICEWARE_RANK : index + 1
+      if (rank < (ranksByWord.get(word) ?? Infinity))
+        ranksByWord.set(word, rank)
+    })
+  }
+  return ranksByWord
+}
 
 /**
  * Bits of entropy: log2(guesses) for each pattern that zxcvbn finds, and character-pool bits for the rest.
