@@ -7,7 +7,8 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo, type ComponentType, type Ref } from 'react'
 import { useLayoutDirection } from '../locales/useLayoutDirection'
-import { createNavigationTheme, useTheme } from '../theme'
+import { useTheme } from '../theme'
+import { createNavigationTheme } from '../theme/navigationTheme'
 
 const Stack = createNativeStackNavigator()
 
