@@ -1,5 +1,8 @@
 import { createLoginContent } from '@sixfold/vault-core/vault/itemContent'
-import { BREACH_RESULTS } from '@sixfold/vault-core/passwords/passwordResults'
+import {
+  BREACH_RESULTS,
+  type PasswordResult
+} from '@sixfold/vault-core/passwords/passwordResults'
 import { SyncEngine } from '@sixfold/vault-core/sync/SyncEngine'
 import { deleteAccount, signOut } from '@sixfold/vault-core/sync/syncAccount'
 import { generateSyncKey } from '@sixfold/vault-core/sync/syncKey'
@@ -132,7 +135,7 @@ describe('entering', () => {
       content: createLoginContent({ title: 'Bank', createdAt: 0 })
     })
     await session.updateDocument(BREACH_RESULTS, () => ({
-      breachCounts: { [id]: ['0:0', 7] }
+      breachCounts: { [id]: ['0:0', 7] as PasswordResult }
     }))
 
     await enter()

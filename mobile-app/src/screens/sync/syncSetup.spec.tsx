@@ -2,6 +2,7 @@ import {
   encodePairingCode,
   formatSyncKey
 } from '@sixfold/vault-core/sync/syncKey'
+import type { NewItem } from '@sixfold/vault-core/vault/items'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import {
   buildOtpItem,
@@ -37,7 +38,7 @@ async function requestCode(buttonName = 'Turn on sync') {
   await screen.findByText('Check your email')
 }
 
-async function launchToCodeStep(items = [buildOtpItem()]) {
+async function launchToCodeStep(items: NewItem[] = [buildOtpItem()]) {
   const device = await createDeviceWithVault({ items })
   await seedPremium(device)
   device.server.grantPremium(SAMPLE_EMAIL)
