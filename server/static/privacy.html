@@ -67,6 +67,13 @@
       password’s hash, with nothing that names your account. We don’t record them.
     </p>
 
+    <h2>AutoFill and your watch</h2>
+    <p>
+      When an Android app asks for a login or passkey, Sixfold asks that app’s website whether the
+      app is theirs. If you switch on widgets and the watch, your pinned accounts reach the watch
+      through Apple’s or Google’s pairing service, which may relay them encrypted.
+    </p>
+
     <h2>Deleting your account</h2>
     <p>
       Delete your account in the app. With your sync key, your account and synced vault are deleted
