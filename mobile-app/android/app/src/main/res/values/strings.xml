@@ -1,5 +1,5 @@
 <resources>
-    <string name="app_name">Sixfold</string>
+    <string name="app_name" translatable="false">Sixfold</string>
     <string name="autofill_fill">Fill with Sixfold</string>
     <string name="autofill_use_passkey">Use a passkey from Sixfold</string>
     <string name="code_notification_channel">Live code</string>
