@@ -1,6 +1,6 @@
 import { createLoginVault, getLogin } from '../../../test/support/loginVault'
 import { reopenVault } from '../../../test/support/testVault'
-import { editItems } from '../vault/itemOperations'
+import { editItems, trashItem } from '../vault/itemOperations'
 import {
   addLogin,
   editLogin,
@@ -75,4 +75,19 @@ it('creates no version when nothing changed', async () => {
   await editLogin(session, 'login-0', values, values)
 
   expect(session.getRecord('login-0')?.versions).toHaveLength(1)
+})
+
+it('brings back a login that was deleted while its form was open', async () => {
+  const { session } = await createLoginVault({})
+  const initialValues = getLoginFormValues(getLogin(session))
+  await trashItem(session, 'login-0')
+
+  await editLogin(session, 'login-0', initialValues, {
+    ...initialValues,
+    password: 'typed just now'
+  })
+
+  expect(session.items.listItems('login')).toMatchObject([
+    { password: 'typed just now' }
+  ])
 })

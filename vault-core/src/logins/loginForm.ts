@@ -75,7 +75,10 @@ export function addLogin(
   })
 }
 
-/** Writes only the fields that differ from `initialValues`, so a change that sync delivered meanwhile is kept. */
+/**
+ * Writes only the fields that differ from `initialValues`, so a change that sync delivered meanwhile is kept. A
+ * deletion is the exception: the saved login leaves "Recently deleted", where it would be purged.
+ */
 export function editLogin(
   session: VaultSession,
   id: string,
@@ -90,6 +93,6 @@ export function editLogin(
   return editItem(
     session,
     { id, type: 'login' },
-    Object.fromEntries(changedEntries)
+    { ...Object.fromEntries(changedEntries), trashedAt: null }
   )
 }

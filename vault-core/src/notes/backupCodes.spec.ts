@@ -1,5 +1,5 @@
 import { createTestVault } from '../../../test/support/testVault'
-import { editItem } from '../vault/itemOperations'
+import { editItem, trashItem } from '../vault/itemOperations'
 import type { Note } from '../vault/items'
 import { mergeRecords } from '../vault/mergeRecords'
 import { getRecordItem } from '../vault/records'
@@ -107,6 +107,17 @@ describe('addNote', () => {
 })
 
 describe('editNote', () => {
+  it('brings back a note that was deleted while its form was open', async () => {
+    const { session, getNote, saveForm } = await createCodeList()
+    await trashItem(session, getNote().id)
+
+    await saveForm({ body: 'Typed just now' })
+
+    expect(session.items.listItems('note')).toMatchObject([
+      { body: 'Typed just now' }
+    ])
+  })
+
   it('keeps the mark of a code that stays in the list', async () => {
     const { getNote, markFirstUsed, saveForm } = await createCodeList()
     await markFirstUsed()

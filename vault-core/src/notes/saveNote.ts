@@ -27,7 +27,10 @@ export function addNote(
   })
 }
 
-/** Saves only what differs from `baseValues`, so that it does not undo an edit that was synced meanwhile. */
+/**
+ * Saves only what differs from `baseValues`, so that it does not undo an edit that was synced meanwhile. A deletion
+ * is the exception: the saved note leaves "Recently deleted", where it would be purged.
+ */
 export function editNote(
   session: VaultSession,
   id: string,
@@ -45,6 +48,7 @@ export function editNote(
     const hasBodyChanged =
       hasChanged('body') || (haveCodesChanged && fields.body !== values.body)
     const patch: ContentPatch<'note'> = {
+      trashedAt: null,
       ...(hasChanged('kind') && { kind: fields.kind }),
       ...(hasChanged('title') && { title: fields.title }),
       ...(hasChanged('tags') && { tags: fields.tags }),

@@ -4,7 +4,7 @@ import {
 } from '../../../test/support/testVault'
 import { parseOtpAccount } from '../otp/otpAccount'
 import { createLoginContent } from './itemContent'
-import { addItem, addItems } from './itemOperations'
+import { addItem, addItems, trashItem } from './itemOperations'
 import {
   editOtpEntry,
   findDuplicateOtpEntry,
@@ -37,6 +37,18 @@ describe('incrementCounter', () => {
 })
 
 describe('editOtpEntry', () => {
+  it.each([{ label: 'bob' }, { secret: 'MFRGGZDFMZTWQ2LK' }])(
+    'saves %j outside Recently deleted when the entry was deleted meanwhile',
+    async (patch) => {
+      const { session, id } = await createVaultWithHotpEntry()
+      await trashItem(session, id)
+
+      await editOtpEntry(session, id, patch)
+
+      expect(session.items.listItems('otp')).toMatchObject([patch])
+    }
+  )
+
   it('keeps the record when the counter is raised', async () => {
     const { session, id } = await createVaultWithHotpEntry()
 

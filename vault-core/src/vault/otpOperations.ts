@@ -29,16 +29,18 @@ export function incrementCounter(
 
 /**
  * Returns the entry's id afterwards. Counters merge by maximum, so a lower counter or a new HOTP secret needs a new
- * record: its links move to that record, and the old entry moves to "Recently deleted".
+ * record: its links move to that record, and the old entry moves to "Recently deleted". The result is never in
+ * "Recently deleted", even if sync moved the entry there while its form was open.
  */
 export async function editOtpEntry(
   session: VaultSession,
   id: string,
   {
     counter: requestedCounter,
-    ...patch
+    ...fields
   }: ContentPatch<'otp'> & { counter?: number }
 ): Promise<string> {
+  const patch = { ...fields, trashedAt: null }
   let resultId = id
   await session.commit(() => {
     const record = getStoredRecord(session, id)

@@ -21,8 +21,7 @@ export async function restoreVersion(
 
   // The travel choice is about the item, so an old version does not undo it.
   const { travelSafe, ...content } = getVersionContent(version)
-  if (content.type === 'otp')
-    return editOtpEntry(session, id, { ...content, trashedAt: null })
+  if (content.type === 'otp') return editOtpEntry(session, id, content)
   await editItems(session, [id], { ...content, trashedAt: null })
   return id
 }
