@@ -83,13 +83,47 @@ it('keeps an entry with unusual settings', async () => {
 
 it('keeps a duplicate that was left out in Recently deleted', async () => {
   await addItem(first.session, buildTestOtpItem())
-  await addItem(second.session, buildTestOtpItem({}, { notes: 'Only here' }))
+  await addItem(second.session, buildTestOtpItem({}, { tags: ['Work'] }))
 
   await pairDevices()
 
   expect(second.session.items.listTrashedItems()).toMatchObject([
-    { notes: 'Only here' }
+    { tags: ['Work'] }
   ])
+})
+
+it.each([{ notes: 'Only here' }, { digits: 8 }, { period: 60 }])(
+  'keeps an entry whose %j the server’s twin lacks',
+  async (fields) => {
+    await addItem(first.session, buildTestOtpItem())
+    await addItem(second.session, buildTestOtpItem({}, fields))
+
+    await pairDevices()
+
+    expect(first.session.items.listItems('otp')).toContainEqual(
+      expect.objectContaining(fields)
+    )
+  }
+)
+
+it.each([
+  { notes: 'Only here' },
+  { urls: ['example.com', 'example.org'] },
+  { passwordHistory: [{ password: 'earlier', replacedAt: 0 }] }
+])('keeps a login whose %j the server’s twin lacks', async (fields) => {
+  const content = createLoginContent({
+    title: 'Demo',
+    urls: ['example.com'],
+    createdAt: 0
+  })
+  await addItem(first.session, { content })
+  await addItem(second.session, { content: { ...content, ...fields } })
+
+  await pairDevices()
+
+  expect(first.session.items.listItems('login')).toContainEqual(
+    expect.objectContaining(fields)
+  )
 })
 
 it('keeps an item whose twin on the server is deleted', async () => {

@@ -1,3 +1,4 @@
+import { getHost } from '../importers/getHost'
 import {
   getSelectedItems,
   planImport,
@@ -5,13 +6,20 @@ import {
 } from '../importers/planImport'
 import { createDocumentWrite } from '../vault/documents'
 import { buildEditedRecord } from '../vault/itemOperations'
-import type { Item, NewItem } from '../vault/items'
+import type { Item, ItemContent, NewItem } from '../vault/items'
 import { mergeRecords } from '../vault/mergeRecords'
 import { getRecordItem, type VaultRecord } from '../vault/records'
 import type { VaultSession } from '../vault/VaultSession'
 import { mergeDownload } from './mergeVaults'
 import type { SyncKey } from './syncKey'
 import { SYNC_STATE } from './syncState'
+
+const OTP_PARAMETER_NAMES = [
+  'otpType',
+  'algorithm',
+  'digits',
+  'period'
+] as const
 
 /** A device's first meeting with a vault that is already on the server. */
 export interface Pairing {
@@ -37,7 +45,12 @@ export async function planPairing(
     )
   )
   const plan = await planImport(ownItems, remoteItems)
-  return { syncKey, remoteRecords, plan: plan.map(keepUnlessOnServer) }
+  const remoteItemsById = new Map(remoteItems.map((item) => [item.id, item]))
+  return {
+    syncKey,
+    remoteRecords,
+    plan: plan.map((planned) => keepUnlessOnServer(planned, remoteItemsById))
+  }
 }
 
 /** In one transaction: stores the server's records, moves the unselected items to "Recently deleted" and switches sync on. */
@@ -91,10 +104,36 @@ function listItems(records: readonly VaultRecord[]): Item[] {
 }
 
 /** The user has already accepted this device's unusual settings, and its own duplicates. */
-function keepUnlessOnServer(planned: PlannedItem): PlannedItem {
-  return planned.original?.isInVault
+function keepUnlessOnServer(
+  planned: PlannedItem,
+  remoteItemsById: ReadonlyMap<string, Item>
+): PlannedItem {
+  const original = remoteItemsById.get(planned.original?.id ?? '')
+  return original && containsContent(original, planned.item.content)
     ? planned
     : { item: planned.item, status: 'new', unusualSettings: [] }
+}
+
+/** A duplicate is purged after 30 days, so this compares the fields that its duplicate key leaves out. */
+function containsContent(original: Item, duplicate: ItemContent): boolean {
+  if (original.type === 'otp' && duplicate.type === 'otp') {
+    return (
+      original.notes.includes(duplicate.notes) &&
+      OTP_PARAMETER_NAMES.every((name) => original[name] === duplicate[name])
+    )
+  }
+  if (original.type === 'login' && duplicate.type === 'login') {
+    const hosts = original.urls.map(getHost)
+    const passwords = original.passwordHistory.map(({ password }) => password)
+    return (
+      original.notes.includes(duplicate.notes) &&
+      duplicate.urls.every((url) => hosts.includes(getHost(url))) &&
+      duplicate.passwordHistory.every(({ password }) =>
+        passwords.includes(password)
+      )
+    )
+  }
+  return true
 }
 
 /** Gives the original the HOTP counter and the used backup codes of a duplicate that is left out. */
