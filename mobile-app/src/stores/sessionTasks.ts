@@ -3,6 +3,7 @@ import { purgeExpiredItems } from '@sixfold/vault-core/vault/itemOperations'
 import { startBreachMonitor } from './breachStore'
 import { getDraftStore } from './draftStore'
 import { watchPurchases } from './purchases'
+import { watchSavedBackups } from './savedBackupStore'
 import type { SessionScope } from './scopes'
 import { startSuggestions } from './suggestions'
 import { startSync } from './syncStore'
@@ -14,6 +15,7 @@ export async function startSessionTasks(scope: SessionScope): Promise<void> {
   startWidgetPublisher(scope)
   startSync(scope)
   watchPurchases(scope)
+  watchSavedBackups(scope)
   startBreachMonitor(scope)
   await getDraftStore(scope).getState().clearSavedDrafts()
   // A password unlock has reset it already. A biometric unlock has not.

@@ -2,7 +2,7 @@ import { createBackupFile } from '@sixfold/vault-core/backup/backupFile'
 import { BACKUP_STATUS } from '@sixfold/vault-core/backup/backupStatus'
 import { trashItem } from '@sixfold/vault-core/vault/itemOperations'
 import { createRecord } from '@sixfold/vault-core/vault/records'
-import { screen } from '@testing-library/react-native'
+import { act, screen, waitFor } from '@testing-library/react-native'
 import { buildOtpItem } from '../../../../dev/sample-vault/sampleItems'
 import type { SimulatedDevice } from '../../../../dev/stand-ins/simulatedDevice'
 import { findCodeRow } from '../../../../test/support/codeRows'
@@ -10,12 +10,14 @@ import { nodeCrypto } from '../../../../test/support/nodeCrypto'
 import {
   launchUnlockedApp,
   restartApp,
+  suspendApp,
   waitUntilUnlocked
 } from '../../../../test/support/renderApp'
 import { fill, press } from '../../../../test/support/userActions'
 
 const PASSPHRASE = 'walnut harbor violin moss'
 const ITEM = { ...buildOtpItem({ issuer: 'Acme' }), id: 'acme' }
+const AUTO_LOCK_MS = 60_000
 const WEEK_MS = 7 * 24 * 60 * 60 * 1000
 
 function launchWithoutBackup(): Promise<SimulatedDevice> {
@@ -72,6 +74,25 @@ describe('creating a backup', () => {
 
     await submitBackupForm()
     await screen.findByText('Backup saved and tested')
+
+    expect(await isReminderShownAfterRestart(device)).toBe(false)
+  })
+
+  it('ends the reminder when the vault locks during the save dialog', async () => {
+    const device = await launchWithoutBackup()
+    let closeDialog: ((outcome: 'success') => void) | undefined
+    jest.spyOn(device.files.service, 'saveFile').mockImplementation(
+      () =>
+        new Promise((resolve) => {
+          closeDialog = resolve
+        })
+    )
+    await submitBackupForm()
+    await waitFor(() => expect(closeDialog).toBeDefined())
+
+    await suspendApp(device, AUTO_LOCK_MS)
+    await act(async () => closeDialog!('success'))
+    await waitUntilUnlocked()
 
     expect(await isReminderShownAfterRestart(device)).toBe(false)
   })

@@ -1,15 +1,14 @@
-import {
-  BACKUP_STATUS,
-  createBackupStatus
-} from '@sixfold/vault-core/backup/backupStatus'
+import { createBackupStatus } from '@sixfold/vault-core/backup/backupStatus'
+import { reportSavedBackup } from '../../stores/savedBackupStore'
 import type { SessionScope } from '../../stores/scopes'
 import { createFileName } from './backupLabels'
 
 /** Resolves to the file's name once it is verified and saved, or to null when the user cancels. */
 export async function saveBackup(
-  { services, session }: SessionScope,
+  scope: SessionScope,
   passphrase: string
 ): Promise<string | null> {
+  const { services, session } = scope
   const { createBackupFile } =
     await import('@sixfold/vault-core/backup/backupFile')
   const backup = {
@@ -31,6 +30,6 @@ export async function saveBackup(
     verify
   })
   if (outcome === 'cancelled') return null
-  await session.updateDocument(BACKUP_STATUS, () => createBackupStatus(backup))
+  reportSavedBackup(scope, createBackupStatus(backup))
   return name
 }
