@@ -236,3 +236,19 @@ describe('a new phone', () => {
     expect(device.network.getSentMessages()).toEqual([])
   })
 })
+
+it('does not set up sync when the reveal guard is cancelled', async () => {
+  const device = await createDeviceWithVault({
+    items: [buildOtpItem()],
+    settings: { revealNeedsBiometric: true }
+  })
+  await seedPremium(device)
+  await launchAndUnlock(device)
+  await requestCode()
+  device.biometrics.setOutcome('cancelled')
+
+  await enterCode(device)
+
+  await waitFor(() => expect(screen.queryByText('Check your email')).toBeNull())
+  expect(screen.queryByLabelText(/^Sync key: /)).toBeNull()
+})

@@ -1,6 +1,8 @@
+import { useLingui } from '@lingui/react/macro'
 import { hasRemoteVault } from '@sixfold/vault-core/sync/syncAccount'
 import { isSyncError } from '@sixfold/vault-core/sync/syncError'
 import { useVaultNavigation } from '../../navigation/vaultNavigation'
+import { useIdentityChecks } from '../../stores/identityStore'
 import { isPremium } from '../../stores/premiumStore'
 import { useSessionScope } from '../../stores/scopes'
 import { useSyncServer } from '../../stores/syncServer'
@@ -9,12 +11,19 @@ import { useSyncServer } from '../../stores/syncServer'
 export function useContinueSetup(
   method: 'navigate' | 'replace'
 ): () => Promise<void> {
+  const { t } = useLingui()
   const navigation = useVaultNavigation()
   const { app, session } = useSessionScope()
   const server = useSyncServer()
+  const { authorizeSecretAccess } = useIdentityChecks()
   const openRoute = method === 'replace' ? navigation.replace : navigation.push
 
   return async () => {
+    // Whoever chooses the account and its key can read the whole vault on another device.
+    if (!(await authorizeSecretAccess(t`Confirm it’s you`))) {
+      if (method === 'replace') navigation.goBack()
+      return
+    }
     try {
       const hasVault = await hasRemoteVault(session, server)
       // The user may have gone back during the request.
