@@ -20,15 +20,20 @@ export interface PasswordGenerator {
   regenerate: () => void
 }
 
-/** Generates a password for each change of the options, which the vault remembers. */
-export function useGenerator(session: VaultSession): PasswordGenerator {
+/** Generates a password for each change of the options, which the vault remembers. `initialResult` replaces the first. */
+export function useGenerator(
+  session: VaultSession,
+  initialResult: GeneratedPassword | null = null
+): PasswordGenerator {
   const [options, setOptions] = useState(() =>
     session.getDocument(GENERATOR_OPTIONS)
   )
-  const [result, setResult] = useState<GeneratedPassword | null>(null)
+  const [result, setResult] = useState(initialResult)
+  const [initialResultOptions] = useState(initialResult && options)
   const savedOptions = useRef(options)
 
   useEffect(() => {
+    if (options === initialResultOptions) return undefined
     let isCurrent = true
     generateForMode(session, options).then(
       (generated) => isCurrent && setResult(generated),
@@ -37,7 +42,7 @@ export function useGenerator(session: VaultSession): PasswordGenerator {
     return () => {
       isCurrent = false
     }
-  }, [session, options])
+  }, [session, options, initialResultOptions])
 
   const saveOptions = useEffectEvent(() => {
     if (options === savedOptions.current) return
