@@ -8,7 +8,9 @@ import { useSessionScope } from './scopes'
  * The only way that vault content reaches the clipboard. `getText` runs after the identity check, so a code is
  * current when it is copied. Resolves to whether the text was copied.
  */
-export function useCopySecret(): (getText: () => string) => Promise<boolean> {
+export function useCopySecret(): (
+  getText: () => string | Promise<string>
+) => Promise<boolean> {
   const scope = useSessionScope()
   return useCallback(
     async (getText) => {
@@ -20,7 +22,7 @@ export function useCopySecret(): (getText: () => string) => Promise<boolean> {
       )
         return false
       await services.clipboard.writeSensitiveText(
-        getText(),
+        await getText(),
         session.getDocument(VAULT_SETTINGS).clipboardClearSec
       )
       services.haptics.play('tick')
