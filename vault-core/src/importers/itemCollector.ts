@@ -1,6 +1,7 @@
 import { base64urlnopad } from '@scure/base'
 import type { CryptoProvider } from '../crypto/cryptoProvider'
 import { generateShortId, generateUuid } from '../crypto/generateId'
+import { MAX_NOTE_LENGTH } from '../notes/noteForm'
 import { parseOtpAccount, type OtpAccount } from '../otp/otpAccount'
 import { OtpError } from '../otp/otpError'
 import {
@@ -22,7 +23,6 @@ import type {
 import { decodeBase64 } from './parsing/fields'
 import { parseTotpField } from './parsing/totpField'
 
-const MAX_NOTE_LENGTH = 100_000
 const PRIVATE_KEY_LENGTH = 32
 
 export interface SkippedRow {
