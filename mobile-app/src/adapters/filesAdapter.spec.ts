@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs'
 import fs from 'node:fs/promises'
 import os from 'node:os'
 import path from 'node:path'
@@ -41,11 +42,21 @@ function setUpAdapter({ reportedSize = null as number | null } = {}) {
       readFile: (file) => fs.readFile(file, 'base64'),
       writeFile: (file, text) => fs.writeFile(file, text, 'base64'),
       stat: jest.fn().mockImplementation(fs.stat),
-      unlink: (file) => fs.rm(file, { recursive: true })
+      unlink: async (file) => rmSync(file, { recursive: true })
     }
   })
   return { files, picker }
 }
+
+it('deletes the export that a terminated process left', async () => {
+  const exportDirectory = path.join(cachesDirectory, 'export')
+  await fs.mkdir(exportDirectory)
+  await fs.writeFile(path.join(exportDirectory, 'vault.json'), bytes)
+
+  setUpAdapter()
+
+  expect(await fs.readdir(cachesDirectory)).toEqual([])
+})
 
 describe('pickFile', () => {
   it('returns the name and the bytes', async () => {

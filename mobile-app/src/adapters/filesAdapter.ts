@@ -40,6 +40,10 @@ export function createFilesAdapter({
   fileSystem,
   picker
 }: FilesDependencies): Files {
+  const exportDirectory = `${fileSystem.CachesDirectoryPath}/export`
+  // If the process dies while the save dialog is open, a plaintext export remains. Usually there is no directory, and unlink rejects.
+  const startupCleanup = fileSystem.unlink(exportDirectory).catch(() => null)
+
   async function readBytes(path: string): Promise<Uint8Array> {
     return base64.toByteArray(await fileSystem.readFile(path, 'base64'))
   }
@@ -81,10 +85,10 @@ export function createFilesAdapter({
     },
 
     async saveFile({ name, mimeType, bytes, verify }) {
-      const directory = `${fileSystem.CachesDirectoryPath}/export`
+      await startupCleanup
       // iOS names the saved file after the source file.
-      const path = `${directory}/${name}`
-      await fileSystem.mkdir(directory)
+      const path = `${exportDirectory}/${name}`
+      await fileSystem.mkdir(exportDirectory)
       try {
         await fileSystem.writeFile(path, base64.fromByteArray(bytes), 'base64')
         if (verify) await verify(await readBytes(path))
@@ -102,7 +106,7 @@ export function createFilesAdapter({
         if (isCancellation(error)) return 'cancelled'
         throw error
       } finally {
-        await fileSystem.unlink(directory)
+        await fileSystem.unlink(exportDirectory)
       }
     }
   }
