@@ -18,6 +18,9 @@ import { screenCaptureAdapter } from './screenCaptureAdapter'
 import { vaultDatabase } from './vaultDatabase'
 import { widgetsAdapter } from './widgetsAdapter'
 
+// One per runtime: configuring NetInfo for an Android sheet would remove the app's listener.
+const network = createNetworkAdapter(netInfo)
+
 /** The services that the AutoFill sheet and the app both use. */
 export function createSheetServices(): SheetServices {
   return {
@@ -36,7 +39,7 @@ export function createSheetServices(): SheetServices {
     haptics: hapticsAdapter,
     keystore: keystoreAdapter,
     location: createLocationAdapter(geolocation),
-    network: createNetworkAdapter(netInfo),
+    network,
     screenCapture: screenCaptureAdapter,
     widgets: widgetsAdapter
   }
