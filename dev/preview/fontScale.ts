@@ -1,7 +1,7 @@
 import { Dimensions } from 'react-native'
 import {
   getMaxFontScale,
-  MAX_TAB_FONT_SCALE
+  MAX_BAR_FONT_SCALE
 } from '../../mobile-app/src/components/fontScaling'
 
 /** react-native-web gives each Text and TextInput `dir="auto"`. */
@@ -9,6 +9,7 @@ const TEXT_SELECTOR = '[dir=auto], [dir=auto] [style*=font-size]'
 /** Icons, and the text inside a ring or a tile. */
 const FIXED_TEXT_SELECTOR =
   '[style*=MaterialDesignIcons], [aria-hidden=true] > *'
+const BAR_SELECTOR = '[role=tab], header h1'
 
 /** Simulates the system's text size, which react-native-web ignores along with `maxFontSizeMultiplier`. */
 export function simulateFontScale(fontScale: number): void {
@@ -34,8 +35,8 @@ function scaleText(element: HTMLElement, fontScale: number): void {
   const lineHeight = parseFloat(style.lineHeight)
   const scale = Math.min(
     fontScale,
-    element.closest('[role=tab]')
-      ? MAX_TAB_FONT_SCALE
+    element.closest(BAR_SELECTOR)
+      ? MAX_BAR_FONT_SCALE
       : getMaxFontScale(fontSize)
   )
   element.style.fontSize = `${fontSize * scale}px`

@@ -24,6 +24,12 @@ body > div[style*='safe-area-inset-top'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/* A phone's fallback font, as for Arabic, takes its weight from the font that it stands in for. */
+[style*='Inter-Bold'],
+[style*='Inter-SemiBold'] {
+  font-weight: 700;
+}
+
 /* Phones draw neither scroll bars nor focus rings. */
 * {
   scrollbar-width: none;
@@ -38,6 +44,11 @@ body > div[style*='safe-area-inset-top'] {
   pointer-events: none;
   /* Contrasts with whichever screen is below. */
   mix-blend-mode: difference;
+}
+/* The blend has no contrast against a sheet's grey scrim. */
+body:has([role='dialog']) .status-bar {
+  color: light-dark(black, white);
+  mix-blend-mode: normal;
 }
 .status-bar {
   inset: 0 0 auto;

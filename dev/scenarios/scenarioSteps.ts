@@ -12,6 +12,8 @@ import type { SimulatedDevice } from '../stand-ins/simulatedDevice'
 type Name = string | RegExp
 
 const FIND_TIMEOUT_MS = 15_000
+/** Lets `onLayout` handlers run, which may replace an element of the previous step's screen. */
+const LAYOUT_DELAY_MS = 30
 const LONG_PRESS_MS = 700
 const PRESSABLE_ROLES = [
   'button',
@@ -27,10 +29,11 @@ const wait = (durationMs: number) =>
   new Promise<void>((resolve) => setTimeout(resolve, durationMs))
 
 /** Waits for a visible match. The last one is on top, as in a sheet over a screen. */
-function findTopmost(
+async function findTopmost(
   description: string,
   queryAll: () => HTMLElement[]
 ): Promise<HTMLElement> {
+  await wait(LAYOUT_DELAY_MS)
   return waitFor(
     () => {
       const element = queryAll().findLast((match) => !isInaccessible(match))

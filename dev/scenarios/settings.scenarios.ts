@@ -15,6 +15,14 @@ function createSettingsScenario(
 
 export const scenarios: Scenario[] = [
   createSettingsScenario('settings', []),
+  createSettingsScenario('settings-language', [/^Language/]),
+  {
+    name: 'settings-appearance',
+    async run({ press, scrollToText }) {
+      await press('Settings')
+      await scrollToText('Theme')
+    }
+  },
   createSettingsScenario('settings-security', [/^Security\s*Unlock/]),
   createSettingsScenario('settings-clipboard', [
     /^Security\s*Unlock/,

@@ -311,7 +311,9 @@ export const scenarios: Scenario[] = [
     'off',
     (device) =>
       runInVault(device, (session) =>
-        session.updateDocument(SYNC_STATE, () => ({ provider: 'none' }))
+        session.updateDocument(SYNC_STATE, () => ({
+          provider: 'none' as const
+        }))
       ),
     'Sync is off'
   ),

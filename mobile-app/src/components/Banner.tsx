@@ -74,6 +74,7 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     alignSelf: 'flex-start',
     justifyContent: 'center',
+    paddingVertical: 10,
     marginTop: -spacing.xs,
     marginBottom: -10
   },

@@ -7,7 +7,11 @@ const MIN_BUTTON_WIDTH = 150
 /** Buttons of equal width. They stack on a narrow screen and with large text. */
 export function ButtonRow({ children }: { children: ReactNode }) {
   const { fontScale } = useWindowDimensions()
-  const cellStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale }
+  const cellStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_BUTTON_WIDTH * fontScale
+  }
   return (
     <View style={styles.row}>
       {Children.map(

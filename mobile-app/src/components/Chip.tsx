@@ -1,4 +1,4 @@
-import { Pressable, View } from 'react-native'
+import { Pressable, useWindowDimensions, View } from 'react-native'
 import { createThemedStyles, opacities, radii, sizes, spacing } from '../theme'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
@@ -13,13 +13,18 @@ interface ChipProps {
 
 export function Chip({ label, onPress, isSelected, icon }: ChipProps) {
   const styles = useStyles()
+  const maxWidth = useWindowDimensions().width - 2 * spacing.lg
   const color = isSelected ? 'primary' : 'textMuted'
   return (
     <Pressable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       onPress={() => onPress()}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+      style={({ pressed }) => [
+        styles.target,
+        { maxWidth },
+        pressed && styles.pressed
+      ]}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
@@ -41,7 +46,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { opacity: opacities.pressed },
   chip: {
     minHeight: 32,
-    maxWidth: 240,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

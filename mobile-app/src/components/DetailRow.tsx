@@ -32,7 +32,12 @@ export function DetailRow({
           {label}
         </Text>
         {isMasked ? (
-          <Text variant="mono" aria-label={t`Hidden`} numberOfLines={1}>
+          <Text
+            variant="mono"
+            aria-label={t`Hidden`}
+            numberOfLines={1}
+            ellipsizeMode="clip"
+          >
             ••••••••••••
           </Text>
         ) : (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { Pressable, View, type PressableProps } from 'react-native'
 import { createThemedStyles, opacities, sizes, spacing } from '../theme'
+import { useIsTextLarge } from './fontScaling'
 import { Icon, type IconName } from './Icon'
 import { Text } from './Text'
 
@@ -43,7 +44,21 @@ export function RowLayout({
   control
 }: RowLayoutProps) {
   const styles = useStyles()
+  const isStacked = useIsTextLarge()
   const numberOfLines = isSingleLine ? 1 : undefined
+  const details = (
+    <>
+      {value ? (
+        <Text
+          color="textMuted"
+          style={!isStacked && { maxWidth: subtitle ? '30%' : '55%' }}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  )
   const content = (
     <>
       {icon && <Icon name={icon} color={isDanger ? 'danger' : 'textMuted'} />}
@@ -65,13 +80,9 @@ export function RowLayout({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && <View style={styles.stackedDetails}>{details}</View>}
       </View>
-      {value ? (
-        <Text color="textMuted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      {!isStacked && details}
       {indicator}
     </>
   )
@@ -109,5 +120,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pressed: { backgroundColor: colors.surfaceRaised },
   disabled: { opacity: opacities.disabled },
   text: { flex: 1, gap: 1 },
-  value: { maxWidth: '55%' }
+  stackedDetails: { alignItems: 'flex-start' }
 }))

@@ -1,5 +1,10 @@
 import { useState, type ReactNode } from 'react'
-import { View, type StyleProp, type ViewStyle } from 'react-native'
+import {
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle
+} from 'react-native'
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView
@@ -21,6 +26,8 @@ interface ScreenProps extends ScreenHeaderProps {
 
 /** Room under the focused field for its error. */
 const FOCUSED_FIELD_MARGIN = 56
+/** A taller share of the window, as with large text, makes the footer scroll with the content. */
+const MAX_PINNED_FOOTER_RATIO = 0.4
 
 export function Screen({
   children,
@@ -32,11 +39,27 @@ export function Screen({
 }: ScreenProps) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0)
-  const footerHeight = footer ? measuredFooterHeight : 0
+  const windowHeight = useWindowDimensions().height
+  const [footerHeight, setFooterHeight] = useState(0)
+  const [viewportHeight, setViewportHeight] = useState(0)
+  const [contentHeight, setContentHeight] = useState(0)
+
+  const isFooterTooTall = footerHeight > windowHeight * MAX_PINNED_FOOTER_RATIO
+  const isFooterPinned = Boolean(footer) && !(isScrollable && isFooterTooTall)
+  const isContentUnderFooter =
+    !isScrollable || contentHeight - spacing.lg > viewportHeight
   const bottomInset = isTab ? 0 : insets.bottom
-  const contentBottomInset = footer ? 0 : bottomInset
+  const contentBottomInset = isFooterPinned ? 0 : bottomInset
   const hasHeader = Object.values(header).some(Boolean)
+
+  const footerContent = footer ? (
+    <View
+      style={styles.footer}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  ) : null
 
   return (
     <View
@@ -52,11 +75,19 @@ export function Screen({
       {hasHeader && <ScreenHeader {...header} />}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
+          bottomOffset={
+            (isFooterPinned ? footerHeight : 0) + FOCUSED_FIELD_MARGIN
+          }
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContainer}
+          onLayout={(event) =>
+            setViewportHeight(event.nativeEvent.layout.height)
+          }
         >
           <View
+            onLayout={(event) =>
+              setContentHeight(event.nativeEvent.layout.height)
+            }
             style={[
               styles.column,
               styles.scrollContent,
@@ -65,6 +96,7 @@ export function Screen({
             ]}
           >
             {children}
+            {!isFooterPinned && footerContent}
           </View>
         </KeyboardAwareScrollView>
       ) : (
@@ -79,21 +111,18 @@ export function Screen({
           {children}
         </View>
       )}
-      {footer ? (
+      {isFooterPinned && (
         <KeyboardStickyView
           offset={{ opened: bottomInset }}
-          style={[styles.footerBackground, { paddingBottom: bottomInset }]}
+          style={[
+            styles.pinnedFooter,
+            isContentUnderFooter && styles.dividedFooter,
+            { paddingBottom: bottomInset }
+          ]}
         >
-          <View
-            style={[styles.column, styles.footer]}
-            onLayout={(event) =>
-              setMeasuredFooterHeight(event.nativeEvent.layout.height)
-            }
-          >
-            {footer}
-          </View>
+          <View style={styles.column}>{footerContent}</View>
         </KeyboardStickyView>
-      ) : null}
+      )}
     </View>
   )
 }
@@ -109,6 +138,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   scrollContainer: { flexGrow: 1 },
   scrollContent: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm },
   fixedContent: { flex: 1 },
-  footerBackground: { backgroundColor: colors.background },
+  pinnedFooter: {
+    borderTopWidth: 1,
+    borderColor: colors.background,
+    backgroundColor: colors.background
+  },
+  dividedFooter: { borderColor: colors.border },
   footer: { gap: spacing.sm, paddingVertical: spacing.sm }
 }))

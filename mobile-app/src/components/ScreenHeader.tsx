@@ -2,6 +2,7 @@ import { useLingui } from '@lingui/react/macro'
 import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { sizes, spacing } from '../theme'
+import { MAX_BAR_FONT_SCALE } from './fontScaling'
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
@@ -24,7 +25,7 @@ export function ScreenHeader({
   // Both sides start from the same width, which centres the title.
   const [trailingWidth, setTrailingWidth] = useState(sizes.touchTarget)
   return (
-    <View style={styles.header}>
+    <View role="banner" style={styles.header}>
       <View style={[styles.leadingSide, { width: trailingWidth }]}>
         {onBack && (
           <IconButton
@@ -45,12 +46,13 @@ export function ScreenHeader({
           variant="header"
           isCentered
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.title}
         >
           {title}
         </Text>
       ) : null}
-      <View style={styles.trailingSide}>
+      <View style={[styles.trailingSide, Boolean(title) && styles.besideTitle]}>
         <View
           style={styles.trailing}
           onLayout={(event) => setTrailingWidth(event.nativeEvent.layout.width)}
@@ -69,8 +71,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.sm
   },
-  leadingSide: { flexGrow: 1, flexDirection: 'row' },
+  // It shrinks first, so that a long title moves off centre before it wraps.
+  leadingSide: {
+    minWidth: sizes.touchTarget,
+    flexGrow: 1,
+    flexShrink: 1000,
+    flexDirection: 'row'
+  },
   trailingSide: { flexGrow: 1, alignItems: 'flex-end' },
-  trailing: { minWidth: sizes.touchTarget, flexDirection: 'row' },
+  besideTitle: { maxWidth: '55%' },
+  trailing: { minWidth: sizes.touchTarget, maxWidth: '100%' },
   title: { flexShrink: 1 }
 })

@@ -1,6 +1,7 @@
 import type { ComponentRef, Ref } from 'react'
 import { Text as NativeText } from 'react-native'
 import type { TextProps as NativeTextProps } from 'react-native'
+import { useLayoutDirection } from '../locales/useLayoutDirection'
 import { typography, useTheme } from '../theme'
 import type { ColorName, TextVariant } from '../theme'
 import { ALLOW_FONT_SCALING, getMaxFontScale } from './fontScaling'
@@ -22,6 +23,7 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors } = useTheme()
+  const isRightToLeft = useLayoutDirection() === 'rtl'
   return (
     <NativeText
       allowFontScaling={ALLOW_FONT_SCALING}
@@ -30,6 +32,8 @@ export function Text({
         typography[variant],
         { color: colors[color] },
         { textAlign: isCentered ? 'center' : 'start' },
+        // Tracking breaks the joins between Arabic letters.
+        isRightToLeft && { letterSpacing: 0 },
         style
       ]}
       {...props}

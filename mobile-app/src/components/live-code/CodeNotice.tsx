@@ -1,4 +1,4 @@
-import { Trans } from '@lingui/react/macro'
+import { Trans, useLingui } from '@lingui/react/macro'
 import { StyleSheet, View } from 'react-native'
 import { spacing } from '../../theme'
 import { Icon } from '../Icon'
@@ -6,8 +6,12 @@ import { Text } from '../Text'
 import { CodeText } from './CodeText'
 import type { LiveCode } from './useLiveCode'
 
+/** A longer translation would wrap the line and move the code, so an arrow replaces it. */
+const MAX_NEXT_LABEL_LENGTH = 4
+
 /** What stands beside a code: "Copied", or the next code near expiry. */
 export function CodeNotice({ liveCode }: { liveCode: LiveCode }) {
+  const { t } = useLingui()
   const { isCopied, nextCode } = liveCode
   if (isCopied)
     return (
@@ -19,11 +23,21 @@ export function CodeNotice({ liveCode }: { liveCode: LiveCode }) {
       </View>
     )
   if (nextCode === null) return null
+  const nextLabel = t({
+    message: 'next',
+    comment: 'Precedes the code of the next period'
+  })
   return (
     <View style={styles.notice}>
-      <Text variant="caption" color="textMuted">
-        <Trans comment="Precedes the code of the next period">next</Trans>
-      </Text>
+      {nextLabel.length <= MAX_NEXT_LABEL_LENGTH ? (
+        <Text variant="caption" color="textMuted">
+          {nextLabel}
+        </Text>
+      ) : (
+        <View role="img" aria-label={nextLabel}>
+          <Icon name="chevron-right" size={16} />
+        </View>
+      )}
       <CodeText
         code={nextCode}
         length={nextCode.length}

@@ -4,6 +4,7 @@ import {
   isReminderSnoozed
 } from '@sixfold/vault-core/backup/backupStatus'
 import { Pressable, View } from 'react-native'
+import { useIsTextLarge } from '../../components/fontScaling'
 import { Icon } from '../../components/Icon'
 import { IconButton } from '../../components/IconButton'
 import { Text } from '../../components/Text'
@@ -19,6 +20,7 @@ import { useBackupStatus } from './useBackupStatus'
 export function BackupReminder() {
   const { t } = useLingui()
   const styles = useStyles()
+  const isStacked = useIsTextLarge()
   const navigation = useVaultNavigation()
   const session = useSession()
   const { clock } = session.device
@@ -40,36 +42,44 @@ export function BackupReminder() {
 
   return (
     <View style={styles.reminder}>
-      <Pressable
-        role="button"
-        onPress={() => navigation.navigate('Backup')}
-        style={({ pressed }) => [styles.link, pressed && styles.pressed]}
-      >
-        <Icon name="shield-alert-outline" size={20} color="warning" />
-        <Text variant="caption" style={styles.message}>
-          {status.lastBackupAt === null
-            ? t`No backup yet`
-            : t`New changes since your backup`}
-        </Text>
-        <Text variant="captionStrong" color="warning">{t`Back up`}</Text>
-      </Pressable>
-      <IconButton
-        icon="close"
-        iconSize={18}
-        label={t`Remind me in a week`}
-        onPress={snoozeReminder}
-      />
+      <View style={styles.controls}>
+        <Pressable
+          role="button"
+          onPress={() => navigation.navigate('Backup')}
+          style={({ pressed }) => [styles.link, pressed && styles.pressed]}
+        >
+          <Icon name="shield-alert-outline" size={20} color="warning" />
+          <View style={isStacked ? styles.stackedText : styles.text}>
+            <Text variant="caption" style={styles.message}>
+              {status.lastBackupAt === null
+                ? t`No backup yet`
+                : t`New changes since your backup`}
+            </Text>
+            <Text variant="captionStrong" color="warning">{t`Back up`}</Text>
+          </View>
+        </Pressable>
+        <IconButton
+          icon="close"
+          iconSize={18}
+          label={t`Remind me in a week`}
+          onPress={snoozeReminder}
+        />
+      </View>
     </View>
   )
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   reminder: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginTop: spacing.sm,
+    marginBottom: spacing.sm,
     borderRadius: radii.tile,
     backgroundColor: colors.warningContainer
+  },
+  // The touch targets overhang the strip, which leaves room for a sixth code.
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginVertical: -spacing.xs
   },
   link: {
     flex: 1,
@@ -77,8 +87,17 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
-    paddingStart: spacing.md
+    paddingStart: spacing.md,
+    paddingVertical: spacing.sm
   },
-  message: { flex: 1 },
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm
+  },
+  stackedText: { flex: 1 },
+  message: { flexShrink: 1 },
   pressed: { opacity: 0.6 }
 }))

@@ -3,6 +3,7 @@ import { getItemSubtitle, getItemTitle } from '@sixfold/vault-core/vault/items'
 import type { OtpEntry } from '@sixfold/vault-core/vault/items'
 import { memo } from 'react'
 import { Pressable, View } from 'react-native'
+import { useIsTextLarge } from '../../components/fontScaling'
 import { Icon } from '../../components/Icon'
 import { IconButton } from '../../components/IconButton'
 import { ItemIcon } from '../../components/ItemIcon'
@@ -42,6 +43,17 @@ export const CodeRow = memo(function CodeRow({ entry, onOpen }: CodeRowProps) {
   )
   const title = getItemTitle(entry)
   const subtitle = getItemSubtitle(entry)
+  const isStacked = useIsTextLarge()
+  const subtitleText = subtitle ? (
+    <Text
+      variant="caption"
+      color="textMuted"
+      numberOfLines={1}
+      style={styles.subtitle}
+    >
+      {subtitle}
+    </Text>
+  ) : null
 
   return (
     <View style={[styles.card, isCopied && styles.copiedCard]}>
@@ -63,23 +75,15 @@ export const CodeRow = memo(function CodeRow({ entry, onOpen }: CodeRowProps) {
               numberOfLines={1}
               style={[
                 styles.title,
-                subtitle !== '' && styles.titleBeforeSubtitle
+                subtitle !== '' && !isStacked && styles.titleBeforeSubtitle
               ]}
             >
               {title}
             </Text>
-            {subtitle ? (
-              <Text
-                variant="caption"
-                color="textMuted"
-                numberOfLines={1}
-                style={styles.subtitle}
-              >
-                {subtitle}
-              </Text>
-            ) : null}
+            {!isStacked && subtitleText}
             {entry.pinned && <Icon name="pin" size={15} />}
           </View>
+          {isStacked && subtitleText}
           <View style={styles.code}>
             <CodeText
               code={code}

@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro'
-import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
-import { CodeText } from '../../components/live-code/CodeText'
 import { Logo } from '../../components/Logo'
 import { StackIllustration } from '../../components/StackIllustration'
 import { useVaultNavigation } from '../../navigation/vaultNavigation'
 import { useTheme } from '../../theme'
+
+const DOT_POSITIONS = [6, 19, 32, 52, 65, 78]
 
 export function NoCodes() {
   const { t } = useLingui()
@@ -43,9 +43,11 @@ function CodeIllustration() {
   return (
     <StackIllustration>
       <Logo size={38} />
-      <View style={styles.code}>
-        <CodeText code={null} length={6} fontSize={20} />
-      </View>
+      <Svg width={108} height={6} fill={colors.primary}>
+        {DOT_POSITIONS.map((x) => (
+          <Circle key={x} cx={x} cy={3} r={2.5} />
+        ))}
+      </Svg>
       <Svg width={28} height={28} fill="none">
         <Circle cx={14} cy={14} r={12} stroke={colors.border} strokeWidth={3} />
         <Path
@@ -58,5 +60,3 @@ function CodeIllustration() {
     </StackIllustration>
   )
 }
-
-const styles = StyleSheet.create({ code: { flex: 1 } })

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { Pressable, View } from 'react-native'
-import { MAX_TAB_FONT_SCALE } from '../../components/fontScaling'
+import { MAX_BAR_FONT_SCALE } from '../../components/fontScaling'
 import { Text } from '../../components/Text'
 import { createThemedStyles, opacities, radii, sizes } from '../../theme'
 import { spacing, useTheme } from '../../theme'
@@ -56,7 +56,8 @@ export function TabBar({
                 variant="label"
                 color={color}
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.label}
               >
                 {title}

@@ -17,6 +17,7 @@ export function TabHeader({ title }: { title: string }) {
         role="heading"
         variant="title"
         numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.title}
       >
         {title}

@@ -5,6 +5,7 @@ import {
   type ImportSource
 } from '@sixfold/vault-core/importers/sources'
 import { useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { Button } from '../../components/Button'
 import { IconTile } from '../../components/IconTile'
 import { ItemIcon } from '../../components/ItemIcon'
@@ -14,6 +15,7 @@ import { Section } from '../../components/Section'
 import { Sheet } from '../../components/Sheet'
 import { Text } from '../../components/Text'
 import { useVaultNavigation } from '../../navigation/vaultNavigation'
+import { spacing } from '../../theme'
 import { EXPORT_INSTRUCTIONS, getSourceName } from './sourceGuides'
 import { useChooseFile } from './usePickedFile'
 
@@ -70,7 +72,7 @@ export function ImportScreen() {
         </>
       }
     >
-      <Text color="textMuted">
+      <Text color="textMuted" style={styles.introduction}>
         {t`Choose an export and Sixfold recognises the app. Not exported yet? Tap your app to see how.`}
       </Text>
       <Section label={t`Authenticators`}>
@@ -102,3 +104,7 @@ export function ImportScreen() {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: spacing.xs }
+})

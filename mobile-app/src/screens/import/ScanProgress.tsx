@@ -3,6 +3,7 @@ import type { MigrationScan } from '@sixfold/vault-core/importers/migrationScan'
 import { StyleSheet, View } from 'react-native'
 import { Badge } from '../../components/Badge'
 import { Text } from '../../components/Text'
+import { useAnnouncement } from '../../components/useAnnouncement'
 import { spacing } from '../../theme'
 import { EXPORT_INSTRUCTIONS } from './sourceGuides'
 
@@ -21,15 +22,21 @@ export function ScanProgress({ scan }: { scan: MigrationScan | null }) {
     )
   }
 
+  return <ScannedCodes scan={scan} />
+}
+
+function ScannedCodes({ scan }: { scan: MigrationScan }) {
+  const { t } = useLingui()
   const totalCount = scan.uris.length
   const scannedCount = scan.uris.filter(Boolean).length
   const nextNumber = scan.uris.indexOf(null) + 1
+  const progressText = t`${scannedCount} of ${totalCount} scanned`
+  useAnnouncement(progressText)
   return (
-    <View aria-live="polite" style={styles.container}>
-      <Text
-        variant="header"
-        isCentered
-      >{t`${scannedCount} of ${totalCount} scanned`}</Text>
+    <View style={styles.container}>
+      <Text variant="header" isCentered>
+        {progressText}
+      </Text>
       {totalCount <= MAX_BADGE_COUNT && (
         <View aria-hidden style={styles.badges}>
           {scan.uris.map((uri, index) => (

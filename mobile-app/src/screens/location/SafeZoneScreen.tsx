@@ -103,6 +103,7 @@ export function SafeZoneScreen() {
         label={t`Coordinates`}
         placeholder="48.85837, 2.29448"
         hint={t`Latitude, then longitude, as a map app copies them.`}
+        isMonospace
         keyboardType="numbers-and-punctuation"
         returnKeyType="done"
         formatError={() =>

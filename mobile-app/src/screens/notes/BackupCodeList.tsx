@@ -13,6 +13,7 @@ import { Badge } from '../../components/Badge'
 import { Banner } from '../../components/Banner'
 import { Card } from '../../components/Card'
 import { CopyButton } from '../../components/CopyButton'
+import { useIsTextLarge } from '../../components/fontScaling'
 import { CheckMark } from '../../components/ListRow'
 import { Text } from '../../components/Text'
 import { useAsyncAction } from '../../components/useAsyncAction'
@@ -76,6 +77,7 @@ function BackupCodeRow({
   const session = useSession()
   const { haptics } = useServices()
   const isUsed = isCodeUsed(note, code)
+  const isTextLarge = useIsTextLarge()
 
   const [toggleMark] = useAsyncAction(async () => {
     await (isUsed ? markCodeUnused : markCodeUsed)(session, note.id, code.id)
@@ -99,7 +101,7 @@ function BackupCodeRow({
         >
           {code.value}
         </Text>
-        {isUsed && <Badge label={t`Used`} />}
+        {isUsed && !isTextLarge && <Badge label={t`Used`} />}
       </Pressable>
       {!isUsed && (
         <View style={styles.copyButton}>

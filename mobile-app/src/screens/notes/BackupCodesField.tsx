@@ -92,7 +92,9 @@ function CodesPreview({
     <Card isPadded>
       <View style={styles.summary}>
         <Icon name="check-circle-outline" size={20} color="primary" />
-        <Text variant="bodyStrong">{summary}</Text>
+        <Text variant="bodyStrong" style={styles.summaryText}>
+          {summary}
+        </Text>
       </View>
       <View style={styles.codes}>
         {codes.slice(0, MAX_PREVIEW_COUNT).map(({ value }) => (
@@ -113,6 +115,7 @@ function CodesPreview({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: spacing.sm },
+  summaryText: { flex: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   codes: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   code: {

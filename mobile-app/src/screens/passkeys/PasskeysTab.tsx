@@ -12,6 +12,7 @@ import { useIsPremium } from '../../stores/premiumStore'
 import { useItems } from '../../stores/vaultHooks'
 import { spacing } from '../../theme'
 import { useProviderStatuses } from '../autofill/useProviderStatuses'
+import { HomeNotices } from '../home/HomeNotices'
 import { TabScreen } from '../home/TabScreen'
 import { VaultList } from '../home/VaultList'
 import { ItemRow } from '../items/ItemRow'
@@ -63,6 +64,7 @@ export function PasskeysTab() {
         keyExtractor={(passkey) => passkey.id}
         ListHeaderComponent={
           <View style={[styles.header, hasBanner && styles.bannerGap]}>
+            <HomeNotices />
             {status === 'disabled' && (
               <Banner
                 message={t`To sign in with these, choose Sixfold in your phone’s settings.`}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native'
 import { Card } from '../../components/Card'
 import { IconTile } from '../../components/IconTile'
 import { Text } from '../../components/Text'
+import { useChangeAnnouncement } from '../../components/useAnnouncement'
 import { useSyncActivity, useSyncStatus } from '../../stores/syncStore'
 import { spacing } from '../../theme'
 import { describeSyncStatus } from './describeSyncStatus'
@@ -13,9 +14,10 @@ export function StatusCard() {
     useSyncStatus(),
     problem
   )
+  useChangeAnnouncement(title)
   return (
     <Card isPadded style={styles.card}>
-      <View aria-live="polite" style={styles.summary}>
+      <View style={styles.summary}>
         <IconTile icon={icon} tone={tone} size={56} />
         <Text role="heading" variant="header" isCentered style={styles.title}>
           {title}

@@ -120,7 +120,14 @@ export function TravelItemsScreen() {
               ? t`Try another name, username or tag.`
               : t`Add a code, login or note, then choose what travels with you.`
           }
-        />
+        >
+          {!hasItems && (
+            <Button
+              label={t`Add an account`}
+              onPress={() => navigation.navigate('ScanCode')}
+            />
+          )}
+        </EmptyState>
       )}
       {discardSheet}
     </Screen>

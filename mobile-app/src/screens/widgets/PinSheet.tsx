@@ -64,7 +64,7 @@ export function PinSheet({ onClose }: { onClose: () => void }) {
                     ? t`Counter-based codes stay in the app`
                     : getItemSubtitle(entry)
                 }
-                isSingleLine
+                isSingleLine={!isHotp}
                 isDisabled={isHotp}
                 isSelected={entry.pinned && !isHotp}
                 onPress={() =>

@@ -6,6 +6,7 @@ import {
 import type { OtpEntry } from '@sixfold/vault-core/vault/items'
 import { getPublishedIssuer } from '@sixfold/vault-core/widgets/widgetPayload'
 import { Pressable, View } from 'react-native'
+import { useIsTextLarge } from '../../components/fontScaling'
 import { Icon } from '../../components/Icon'
 import { CodeText } from '../../components/live-code/CodeText'
 import { CountdownRing } from '../../components/live-code/CountdownRing'
@@ -80,13 +81,18 @@ function PreviewRow({
   isRevealed: boolean
 }) {
   const styles = useStyles()
+  const isStacked = useIsTextLarge()
   const { crypto } = useServices()
   const timeStep = useClockValue((time) => getTimeStep(entry.period, time))
   const code = isRevealed ? createCodeGenerator(crypto, entry)(timeStep) : null
 
   return (
     <View style={styles.row}>
-      <Text variant="bodyStrong" numberOfLines={1} style={styles.issuer}>
+      <Text
+        variant="bodyStrong"
+        numberOfLines={1}
+        style={isStacked ? styles.stackedIssuer : styles.issuer}
+      >
         {getPublishedIssuer(entry)}
       </Text>
       <CodeText code={code} length={entry.digits} fontSize={CODE_FONT_SIZE} />
@@ -122,8 +128,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   empty: { alignItems: 'center' },
   pressed: { opacity: opacities.pressed },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md
+  },
   issuer: { flex: 1 },
+  stackedIssuer: { width: '100%' },
   ringSlot: {
     width: sizes.ring,
     height: sizes.ring,
