@@ -1,16 +1,16 @@
 import { createNoteContent } from '@sixfold/vault-core/vault/itemContent'
 import type { NewItem } from '@sixfold/vault-core/vault/items'
 import { screen } from '@testing-library/react-native'
-import { buildOtpItem } from '../../dev/sample-vault/sampleItems'
 import { buildLoginItem } from '../../dev/sample-vault/sampleLogins'
 import { rateLogins } from '../../dev/scenarios/loginVaults'
 import { launchPremiumApp, openLogin } from '../support/loginScreens'
+import { buildTestOtpItem } from '../support/testVault'
 import { press } from '../support/userActions'
 
 /** Each secret contains "Secret", the setup key aside. */
 const ITEMS: NewItem[] = [
   {
-    ...buildOtpItem({ issuer: 'Acme', secret: 'JBSWY3DPEHPK3PXP' }),
+    ...buildTestOtpItem({}, { notes: 'codeNotesSecret' }),
     id: 'code'
   },
   buildLoginItem({
@@ -52,6 +52,13 @@ const CASES: [name: string, open: () => Promise<void>, steps: Step[]][] = [
   ['copying a code on its screen', openCodes, ['Details of Acme', 'Copy code']],
   ['revealing a setup key', openCodes, ['Details of Acme', 'Show Setup key']],
   ['copying a setup key', openCodes, ['Details of Acme', 'Copy Setup key']],
+  ['revealing a code’s notes', openCodes, ['Details of Acme', 'Show Notes']],
+  ['editing a code that has notes', openCodes, ['Details of Acme', 'Edit']],
+  [
+    'revealing a code version’s notes',
+    openCodes,
+    ['Details of Acme', ...VERSION_STEPS, 'Show Notes']
+  ],
   ['exporting a QR code', openCodes, ['Details of Acme', /^Export as QR code/]],
   [
     'revealing a setup key in its form',

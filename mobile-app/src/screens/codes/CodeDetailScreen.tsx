@@ -12,12 +12,14 @@ import { reportError } from '../../components/reportError'
 import { Screen } from '../../components/Screen'
 import { SecretRow } from '../../components/SecretRow'
 import { Text } from '../../components/Text'
+import { useAsyncAction } from '../../components/useAsyncAction'
 import {
   useRouteParams,
   useVaultNavigation
 } from '../../navigation/vaultNavigation'
+import { useIdentityChecks } from '../../stores/identityStore'
 import { useSession } from '../../stores/scopes'
-import { useItemOfType } from '../../stores/vaultHooks'
+import { useItemOfType, useVaultSettings } from '../../stores/vaultHooks'
 import { DeleteItemRow } from '../items/DeleteItemRow'
 import { HistoryRow } from '../items/HistoryRow'
 import { ItemHeader } from '../items/ItemHeader'
@@ -29,24 +31,34 @@ import { ExportQrRow } from './ExportQrRow'
 import { formatAlgorithm, formatPeriod, OTP_TYPE_LABELS } from './otpLabels'
 
 export function CodeDetailScreen() {
+  const entry = useItemOfType('otp', useRouteParams<'CodeDetail'>().id)
+  return entry ? <CodeDetail entry={entry} /> : <MissingItemScreen />
+}
+
+function CodeDetail({ entry }: { entry: OtpEntry }) {
   const { t, i18n } = useLingui()
   const navigation = useVaultNavigation()
   const session = useSession()
-  const { id } = useRouteParams<'CodeDetail'>()
-  const entry = useItemOfType('otp', id)
-  if (!entry) return <MissingItemScreen />
+  const { authorizeSecretAccess } = useIdentityChecks()
+  const NotesRow = useVaultSettings().revealNeedsBiometric
+    ? SecretRow
+    : DetailRow
+
+  const [openForm] = useAsyncAction(async () => {
+    // The form shows the notes, which the reveal guard covers.
+    if (
+      entry.notes === '' ||
+      (await authorizeSecretAccess(t`Confirm it’s you to edit`))
+    )
+      navigation.navigate('EditCode', { id: entry.id })
+  })
 
   const date = i18n.date(new Date(entry.createdAt), { dateStyle: 'long' })
   return (
     <Screen
       onBack={navigation.goBack}
       trailing={
-        <Button
-          variant="text"
-          isCompact
-          label={t`Edit`}
-          onPress={() => navigation.navigate('EditCode', { id })}
-        />
+        <Button variant="text" isCompact label={t`Edit`} onPress={openForm} />
       }
     >
       <ItemHeader item={entry} />
@@ -61,7 +73,7 @@ export function CodeDetailScreen() {
           <DetailRow label={t`Tags`} value={entry.tags.join(', ')} />
         )}
         {entry.notes !== '' && (
-          <DetailRow label={t`Notes`} value={entry.notes} />
+          <NotesRow label={t`Notes`} value={entry.notes} />
         )}
       </Card>
       <LinkedNotes otpEntryId={entry.id} />

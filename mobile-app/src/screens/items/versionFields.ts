@@ -65,7 +65,7 @@ function listTypeFields(content: ItemContent): VersionField[] {
               : [formatPeriod(content.period)])
           ].join(' · ')
         },
-        { label: t`Notes`, value: content.notes }
+        { label: t`Notes`, value: content.notes, isSecret: true }
       ]
     case 'login':
       return [
