@@ -1,13 +1,13 @@
 import { useLingui } from '@lingui/react/macro'
+import { issueCode } from '@sixfold/vault-core/autofill/issueCode'
 import type { Requester } from '@sixfold/vault-core/autofill/requester'
-import { generateCode } from '@sixfold/vault-core/otp/generateCode'
 import type { Login, OtpEntry } from '@sixfold/vault-core/vault/items'
 import { Button } from '../../../components/Button'
 import { Card } from '../../../components/Card'
 import { LiveCodeRow } from '../../../components/live-code/LiveCodeRow'
 import { PageIntro } from '../../../components/PageIntro'
 import { useAsyncAction } from '../../../components/useAsyncAction'
-import { useServices } from '../../../stores/scopes'
+import { useSession } from '../../../stores/scopes'
 import { useCopySecret } from '../../../stores/useCopySecret'
 import { useItemOfType } from '../../../stores/vaultHooks'
 import { ItemRow } from '../../items/ItemRow'
@@ -27,13 +27,13 @@ interface LinkedCodeScreenProps {
 /** A fill closes the sheet, so the login's code is offered as part of it. */
 export function LinkedCodeScreen(props: LinkedCodeScreenProps) {
   const { t } = useLingui()
-  const { crypto, clock } = useServices()
+  const session = useSession()
   const copySecret = useCopySecret()
   // The row's "next" button changes an HOTP entry.
   const entry = useItemOfType('otp', props.entry.id) ?? props.entry
 
   const [copyAndFill, isPending] = useAsyncAction(async () => {
-    if (await copySecret(() => generateCode(crypto, entry, clock.getTime())))
+    if (await copySecret(() => issueCode(session, entry)))
       await props.onCopied()
   })
 

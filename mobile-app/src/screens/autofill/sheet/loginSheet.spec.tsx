@@ -123,6 +123,22 @@ describe('filling', () => {
     expect(device.clipboard.getText()).toMatch(/^\d{6}$/)
   })
 
+  it('copies the next code of a linked HOTP entry', async () => {
+    // The key and the code for counter 1 are those of RFC 4226.
+    const secret = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ'
+    const entry = buildTestOtpItem({ secret, otpType: 'hotp' })
+    const device = await createPremiumDevice({
+      items: [LINKED_LOGIN, { ...entry, id: 'code' }]
+    })
+    openSheet(device, REQUEST)
+
+    await press(/^Demo/)
+    await press('Fill and copy the code')
+    await waitForReply(device)
+
+    expect(device.clipboard.getText()).toBe('287082')
+  })
+
   it('saves the next HOTP counter before it fills the code', async () => {
     // The key and the code for counter 1 are those of RFC 4226.
     const secret = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ'
