@@ -12,7 +12,7 @@ import { useSessionScope } from '../../stores/scopes'
 import { useCopySecret } from '../../stores/useCopySecret'
 import { getChosenPasswordStore } from './chosenPassword'
 import { GeneratorPanel } from './GeneratorPanel'
-import { useGenerator } from './useGenerator'
+import { useGeneratorWithDraft } from './useGeneratorWithDraft'
 
 export function GeneratorScreen() {
   const { t } = useLingui()
@@ -20,7 +20,7 @@ export function GeneratorScreen() {
   const isOpenedFromForm = useRouteParams<'Generator'>()?.isOpenedFromForm
   const scope = useSessionScope()
   const copySecret = useCopySecret()
-  const generator = useGenerator(scope.session)
+  const generator = useGeneratorWithDraft()
   const password = generator.result?.password ?? ''
 
   const [copyPassword] = useAsyncAction(async () => {

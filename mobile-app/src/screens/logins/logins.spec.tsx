@@ -134,6 +134,22 @@ it('puts the generated password into the form', async () => {
   )
 })
 
+it('keeps a generated password across an auto-lock', async () => {
+  const device = await launchPremiumApp()
+  await openNewLoginForm()
+  await fill('Name', 'Forum')
+  await press('Generate a password')
+  await press('Copy')
+  const copiedPassword = device.clipboard.getText()
+
+  await suspendApp(device, 60_000)
+  await press('Use')
+
+  expect(await screen.findByLabelText('Password')).toHaveDisplayValue(
+    copiedPassword
+  )
+})
+
 it('remembers the generator’s options', async () => {
   const device = await launchPremiumApp()
   await openNewLoginForm()
