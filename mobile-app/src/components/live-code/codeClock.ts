@@ -1,14 +1,14 @@
 import { Easing, makeMutable, withTiming } from 'react-native-reanimated'
 import type { SharedValue } from 'react-native-reanimated'
-import { useSyncExternalStore } from 'react'
+import { useState, useSyncExternalStore } from 'react'
 import type { Services } from '../../services/services'
 import { useServices } from '../../stores/scopes'
 
 interface CodeClock {
   /** Unix seconds with a fraction. It advances on the UI thread, and every ring reads it. */
   animatedSeconds: SharedValue<number>
-  /** Unix milliseconds at the latest tick. */
-  getTime(): number
+  /** Unix milliseconds at the latest tick. Null while nothing is subscribed, when there are no ticks. */
+  getTickTime(): number | null
   subscribe(listener: () => void): () => void
 }
 
@@ -42,7 +42,7 @@ function createCodeClock({ clock, appLifecycle }: Services): CodeClock {
 
   return {
     animatedSeconds,
-    getTime: () => (listeners.size > 0 ? tickTime : clock.getTime()),
+    getTickTime: () => (listeners.size > 0 ? tickTime : null),
     subscribe(listener) {
       listeners.add(listener)
       if (listeners.size === 1) {
@@ -75,6 +75,11 @@ export function useAnimatedSeconds(): SharedValue<number> {
 export function useClockValue<Value extends number | boolean>(
   selector: (time: number) => Value
 ): Value {
-  const { subscribe, getTime } = getCodeClock(useServices())
-  return useSyncExternalStore(subscribe, () => selector(getTime()))
+  const services = useServices()
+  const { subscribe, getTickTime } = getCodeClock(services)
+  // React reads the snapshot more than once in a render, and a running clock could give two results.
+  const [mountTime] = useState(() => services.clock.getTime())
+  return useSyncExternalStore(subscribe, () =>
+    selector(getTickTime() ?? mountTime)
+  )
 }
