@@ -103,6 +103,26 @@ describe.each([
   })
 })
 
+describe('an item that was purged from the backup’s Recently deleted', () => {
+  beforeEach(async () => {
+    await trashItem(session, 'note')
+    records = session.listRecords()
+    await purgeTrashedItems(session, ['note'])
+  })
+
+  it('is listed', () => {
+    expect(planRestore(session, records).deletedItems).toMatchObject([
+      { id: 'note' }
+    ])
+  })
+
+  it('returns outside Recently deleted when it is chosen', async () => {
+    await restoreBackup(session, records, new Set(['note']))
+
+    expect(session.items.getItem('note')).toMatchObject({ trashedAt: null })
+  })
+})
+
 it('changes the edit checksum with an edit', async () => {
   await editItems(session, ['note'], { title: 'Edited' })
 

@@ -9,7 +9,7 @@ import {
 } from '../vault/records'
 import type { VaultSession } from '../vault/VaultSession'
 
-/** What a restore would do with the backup's items. Those in its "Recently deleted" are restored there, and not listed. */
+/** What a restore would do with the backup's items. Those in its "Recently deleted" are listed only if purged since. */
 export interface RestorePlan {
   addedCount: number
   updatedCount: number
@@ -29,10 +29,11 @@ export function planRestore(
     deletedItems: []
   }
   for (const record of records) {
-    const item = isActive(record) && getRecordItem(record)
+    const item = getRecordItem(record)
     if (!item) continue
     const local = session.getRecord(record.id)
     const merged = mergeWithoutDeleting(local, record)
+    if (!isActive(record) && !getNewestVersion(merged).deleted) continue
     if (!isActive(merged)) plan.deletedItems.push(item)
     else if (!local || !isActive(local)) plan.addedCount += 1
     else if (hasSameItem(local, merged)) plan.unchangedCount += 1
@@ -61,7 +62,7 @@ export function restoreBackup(
         return addVersion(
           crypto,
           merged,
-          getVersionContent(version),
+          { ...getVersionContent(version), trashedAt: null },
           clock.getTime()
         )
       }
