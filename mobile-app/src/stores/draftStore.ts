@@ -10,7 +10,7 @@ interface SavedDrafts {
   valuesByKey: Record<string, unknown>
 }
 
-export const SAVED_DRAFTS = defineDocument<SavedDrafts>('drafts', {
+const SAVED_DRAFTS = defineDocument<SavedDrafts>('drafts', {
   navigationState: null,
   valuesByKey: {}
 })

@@ -22,17 +22,15 @@ interface SyncStoreState {
   activity: SyncActivity
 }
 
-export const getSyncStore = defineSessionStore<SyncStoreState>(
-  (scope) => (set) => ({
-    activity: { isSyncing: false, problem: null },
-    engine: new SyncEngine({
-      session: scope.session,
-      server: createSyncServer(scope.services),
-      refreshEntitlement: () => refreshEntitlement(scope),
-      onActivityChange: (activity) => set({ activity })
-    })
+const getSyncStore = defineSessionStore<SyncStoreState>((scope) => (set) => ({
+  activity: { isSyncing: false, problem: null },
+  engine: new SyncEngine({
+    session: scope.session,
+    server: createSyncServer(scope.services),
+    refreshEntitlement: () => refreshEntitlement(scope),
+    onActivityChange: (activity) => set({ activity })
   })
-)
+}))
 
 /** Syncs now, and until the vault locks. It makes no request while sync is off. */
 export function startSync(scope: SessionScope): void {

@@ -134,28 +134,10 @@ interface TypeFields {
 }
 
 function toCodeFields(entry: OtpEntry): TypeFields {
-  const {
-    id,
-    otpType,
-    issuer,
-    label,
-    secret,
-    algorithm,
-    digits,
-    period,
-    counter
-  } = entry
-  const { notes, pinned, tags, travelSafe, createdAt } = entry
-  const account = {
-    otpType,
-    issuer,
-    label,
-    secret,
-    algorithm,
-    digits,
-    period,
-    counter
-  }
+  const { id, issuer, label, notes, pinned, tags, travelSafe, createdAt } =
+    entry
+  const { otpType, secret, algorithm, digits, period, counter } = entry
+  const parameters = { otpType, secret, algorithm, digits, period, counter }
   const totpByType = {
     totp: formatOtpUri(entry),
     steam: `steam://${secret}`,
@@ -171,7 +153,17 @@ function toCodeFields(entry: OtpEntry): TypeFields {
       HIDDEN_FIELD_TYPE
     ),
     extension: {
-      otp: { id, ...account, notes, pinned, tags, travelSafe, createdAt }
+      otp: {
+        id,
+        issuer,
+        label,
+        ...parameters,
+        notes,
+        pinned,
+        tags,
+        travelSafe,
+        createdAt
+      }
     }
   }
 }

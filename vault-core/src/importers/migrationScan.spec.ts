@@ -1,9 +1,5 @@
 import { importContent } from '../../../test/fixtures/import/fixtureEncoding'
-import {
-  addMigrationUri,
-  getScannedUris,
-  type MigrationScan
-} from './migrationScan'
+import { addMigrationUri, type MigrationScan } from './migrationScan'
 
 const PREFIX = 'otpauth-migration://offline?data='
 const [FIRST, SECOND, THIRD] = [
@@ -44,7 +40,7 @@ it('counts a repeated code once', () => {
   const uris = [THIRD, FIRST, FIRST, SECOND]
 
   const counts = uris.map(
-    (_, index) => getScannedUris(scanUris(uris.slice(0, index + 1))).length
+    (_, index) => scanUris(uris.slice(0, index + 1)).uris.filter(Boolean).length
   )
 
   expect(counts).toEqual([1, 2, 2, 3])
@@ -52,7 +48,7 @@ it('counts a repeated code once', () => {
 
 it('imports codes in export order, whatever the scan order', async () => {
   const { items } = await importContent(
-    getScannedUris(scanUris([THIRD, FIRST, SECOND])).join('\n')
+    scanUris([THIRD, FIRST, SECOND]).uris.join('\n')
   )
 
   expect(items).toMatchObject([

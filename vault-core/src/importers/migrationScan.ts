@@ -26,7 +26,3 @@ export function addMigrationUri(
   )
   return { exportId, uris }
 }
-
-export function getScannedUris(scan: MigrationScan): string[] {
-  return scan.uris.filter((uri) => uri !== null)
-}

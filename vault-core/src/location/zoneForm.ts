@@ -42,7 +42,6 @@ export const zoneFormSchema = z.object({
 })
 
 export type ZoneFormValues = z.input<typeof zoneFormSchema>
-export type ZoneFormOutput = z.output<typeof zoneFormSchema>
 
 function parseDegrees(digits: string, hemisphere = ''): number {
   const degrees = Number(digits.replace(',', '.'))

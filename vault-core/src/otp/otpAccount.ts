@@ -36,7 +36,7 @@ export interface RawOtpAccount {
 
 export const DEFAULT_DIGITS = 6
 export const DEFAULT_PERIOD = 30
-export const STEAM_PARAMETERS = {
+const STEAM_PARAMETERS = {
   algorithm: 'SHA1',
   digits: 5,
   period: 30

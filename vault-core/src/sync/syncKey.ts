@@ -8,7 +8,7 @@ import { encodeUtf8 } from '../crypto/utf8'
 
 const SECRET_LENGTH = 16
 const CHECKSUM_LENGTH = 4
-export const SYNC_KEY_CHARACTER_COUNT = 32
+const SYNC_KEY_CHARACTER_COUNT = 32
 const SEPARATOR_PATTERN = /[\s._\u2010-\u2015-]/g
 const QR_PREFIX = 'sixfold-sync:'
 

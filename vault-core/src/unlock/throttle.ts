@@ -21,7 +21,7 @@ export interface PasswordRejection {
   delayMs: number
 }
 
-export function getFailureDelay(failureCount: number): number {
+function getFailureDelay(failureCount: number): number {
   if (failureCount < FIRST_DELAYED_FAILURE) return 0
   return FIRST_DELAY_MS * 2 ** (failureCount - FIRST_DELAYED_FAILURE)
 }
