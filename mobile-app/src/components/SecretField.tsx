@@ -4,6 +4,10 @@ import { Platform } from 'react-native'
 import { IconButton } from './IconButton'
 import { TextField, type TextFieldProps } from './TextField'
 
+/** Android keyboards learn from any other visible text, and iOS would replace its quotes and dashes with typographic ones. */
+const REVEALED_KEYBOARD_TYPE =
+  Platform.OS === 'android' ? 'visible-password' : 'ascii-capable'
+
 export interface SecretFieldProps extends TextFieldProps {
   isInitiallyRevealed?: boolean
   /** Guards a stored secret: the text is revealed only when this resolves to true. */
@@ -29,10 +33,7 @@ export function SecretField({
     <TextField
       isMonospace={Boolean(props.value)}
       secureTextEntry={!isRevealed}
-      // Android keyboards learn from any visible text that is not of this type.
-      keyboardType={
-        isRevealed && Platform.OS === 'android' ? 'visible-password' : 'default'
-      }
+      keyboardType={isRevealed ? REVEALED_KEYBOARD_TYPE : 'default'}
       smartInsertDelete={false}
       trailing={
         <>
