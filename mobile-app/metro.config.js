@@ -11,6 +11,10 @@ Promise.withResolvers ??= function withResolvers() {
 }
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  server: {
+    // A debug build requests lazy bundles, whose URLs cannot name a module outside this directory.
+    rewriteRequestUrl: (url) => url.replace('lazy=true', 'lazy=false')
+  },
   watchFolders: [
     path.resolve(__dirname, '../node_modules'),
     path.resolve(__dirname, '../vault-core')
