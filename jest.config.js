@@ -38,7 +38,8 @@ const commonOptions = {
 }
 
 module.exports = {
-  testTimeout: 30_000,
+  // With a cold cache, a file's first test also transforms the modules that load lazily.
+  testTimeout: 90_000,
   projects: [
     {
       ...commonOptions,

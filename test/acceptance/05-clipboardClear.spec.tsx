@@ -10,7 +10,7 @@ async function copyCodeWithClearAfter30Seconds() {
     settings: { clipboardClearSec: 0 }
   })
   await press('Settings')
-  await press(/^Security/)
+  await press('Security')
   await press(/^Clear clipboard/)
   await press('30 seconds', 'radio')
   await press('Back')

@@ -8,7 +8,7 @@ const MASTER_PASSWORD = 'velvet canyon biscuit tram'
 /** Includes a first compilation of the server. */
 const START_TIMEOUT_MS = 15 * 60_000
 /** Includes the minute between two sign-in codes. */
-const TEST_TIMEOUT_MS = 240_000
+const TEST_TIMEOUT_MS = 360_000
 
 let backend: Backend
 
@@ -81,9 +81,62 @@ async function openSync({ pressInApp }: Preview) {
   await pressInApp(/^Sync/)
 }
 
-async function leaveSync({ pressInApp }: Preview) {
-  await pressInApp('Back')
-  await pressInApp('Back')
+async function goBack({ pressInApp }: Preview, screenCount: number) {
+  for (let index = 0; index < screenCount; index += 1) await pressInApp('Back')
+}
+
+const leaveSync = (preview: Preview) => goBack(preview, 2)
+
+/** Returns the key that the screen shows. */
+async function confirmSyncKey(preview: Preview, submitLabel: string) {
+  await preview.phone.getByRole('button', { name: 'I’ve saved it' }).waitFor()
+  const keyText = await preview.phone
+    .getByLabel(/^Sync key: /)
+    .last()
+    .innerText()
+  await preview.pressInApp('I’ve saved it')
+  await fillField(preview, 'Last four characters', keyText.slice(-4))
+  await preview.pressInApp(submitLabel)
+  return keyText
+}
+
+async function importAccounts(
+  { phone, panel, pressInApp }: Preview,
+  accountCount: number
+) {
+  const uris = Array.from(
+    { length: accountCount },
+    (_, index) =>
+      `otpauth://totp/Service%20${index}:user${index}?secret=JBSWY3DPEHPK3PXP`
+  )
+  await phone.getByRole('tab', { name: 'Codes' }).click()
+  await pressInApp('Import')
+  await pressInApp('Choose a file')
+  await panel.getByLabel('Choose file').setInputFiles({
+    name: 'codes.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from(uris.join('\n'))
+  })
+  await pressInApp(`Import ${accountCount} accounts`)
+  await pressInApp('Done')
+}
+
+async function expectCodeCount({ phone }: Preview, count: number) {
+  await phone.getByRole('tab', { name: 'Codes' }).click()
+  await expect(phone.getByText(`All ${count}`)).toBeVisible()
+}
+
+async function openTravelMode({ pressInApp }: Preview) {
+  await pressInApp('Settings')
+  await pressInApp(/^Security\s*Unlock/)
+  await pressInApp(/^Travel mode/)
+}
+
+async function confirmMasterPassword({ phone, pressInApp }: Preview) {
+  await phone
+    .getByLabel('Master password', { exact: true })
+    .fill(MASTER_PASSWORD)
+  await pressInApp('Confirm')
 }
 
 async function signIn(preview: Preview) {
@@ -107,7 +160,7 @@ const expectNoteCount = ({ phone }: Preview, title: string, count: number) =>
     phone.getByRole('button', { name: new RegExp(`^${title}`) })
   ).toHaveCount(count)
 
-test('two devices buy premium, sign in, pair and sync, and a third restores', async ({
+test('two devices buy premium, pair, sync and travel, and a third restores', async ({
   context
 }) => {
   test.setTimeout(TEST_TIMEOUT_MS)
@@ -135,10 +188,7 @@ test('two devices buy premium, sign in, pair and sync, and a third restores', as
   const syncKey =
     await test.step('the first device signs in and creates the key', async () => {
       await signIn(first)
-      const keyText = await first.phone.getByLabel(/^Sync key: /).innerText()
-      await first.pressInApp('I’ve saved it')
-      await fillField(first, 'Last four characters', keyText.slice(-4))
-      await first.pressInApp('Start syncing')
+      const keyText = await confirmSyncKey(first, 'Start syncing')
       await expectStatus(first, 'Up to date')
       await leaveSync(first)
       return keyText
@@ -165,6 +215,31 @@ test('two devices buy premium, sign in, pair and sync, and a third restores', as
     await expectNoteCount(second, 'Boarding pass', 1)
   })
 
+  await test.step('200 imported accounts reach the other device', async () => {
+    await leaveSync(first)
+    await importAccounts(first, 200)
+    await expectCodeCount(second, 200)
+  })
+
+  await test.step('travel mode removes them from one device only, and returns them', async () => {
+    await openTravelMode(first)
+    await first.pressInApp('Turn on travel mode')
+    await first.phone.getByText('Ready to travel?').waitFor()
+    await first.pressInApp('Turn on travel mode')
+    await confirmMasterPassword(first)
+    await expectStatus(first, 'Travel mode is on')
+    await goBack(first, 3)
+    await expectStatus(first, 'No accounts yet')
+    await expectCodeCount(second, 200)
+
+    await openTravelMode(first)
+    await first.pressInApp('Turn off travel mode')
+    await confirmMasterPassword(first)
+    await first.phone.getByText('Travel mode is off.').waitFor()
+    await goBack(first, 3)
+    await expectCodeCount(first, 200)
+  })
+
   await test.step('a new phone restores from the address and the key', async () => {
     const third = await openPreview(await context.newPage(), 'third')
     await third.pressInApp('I already have a vault')
@@ -173,7 +248,18 @@ test('two devices buy premium, sign in, pair and sync, and a third restores', as
     await fillField(third, 'Sync key', syncKey)
     await third.pressInApp('Continue')
     await chooseProtection(third)
-    await openNotes(third)
-    await expectNoteCount(third, 'Boarding pass', 1)
+    await expectCodeCount(third, 200)
+  })
+
+  await test.step('replacing the key shuts out a lost phone', async () => {
+    await openSync(first)
+    await first.pressInApp(/^Sync key/)
+    await first.pressInPanel('Approve')
+    await first.pressInApp(/^Replace sync key/)
+    await first.pressInApp('Create a new key')
+    await confirmSyncKey(first, 'Replace sync key')
+
+    await openSync(second)
+    await expectStatus(second, 'Enter your new sync key')
   })
 })
