@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import type { VaultSeed } from '../../../dev/sample-vault/seedVault'
 import { launchUnlockedApp, suspendApp } from '../../../test/support/renderApp'
+import { press } from '../../../test/support/userActions'
 
 async function launchWithoutAutomaticUnlock(seed?: VaultSeed) {
   const device = await launchUnlockedApp(seed)
@@ -46,6 +47,25 @@ describe('auto-lock', () => {
 
     expect(isVaultShown()).toBe(true)
   })
+
+  it.each([
+    [29_000, true],
+    [30_000, false]
+  ])(
+    'with a timeout of 0, after %i ms in a file picker, the vault is shown: %s',
+    async (durationMs, isShown) => {
+      const device = await launchWithoutAutomaticUnlock({
+        settings: { autoLockSec: 0 }
+      })
+      await press('Import')
+      await press('Choose a file')
+
+      await suspendApp(device, durationMs)
+      await act(async () => device.files.picker.answer('cancelled'))
+
+      expect(screen.queryByText('Sixfold is locked') === null).toBe(isShown)
+    }
+  )
 
   it('is not postponed by setting the date back', async () => {
     const device = await launchWithoutAutomaticUnlock()

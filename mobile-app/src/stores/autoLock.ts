@@ -3,6 +3,9 @@ import { isVaultError } from '@sixfold/vault-core/vault/vaultError'
 import type { AppLifecycleState } from '../services/appLifecycle'
 import { getLockStore } from './lockStore'
 import type { SessionScope } from './scopes'
+import { isSystemPickerOpen } from './systemPicker'
+
+const MIN_PICKER_TIMEOUT_MS = 30_000
 
 interface AutoLockCallbacks {
   /** The vault stays open until this has settled, unless the app returns after the timeout. */
@@ -30,7 +33,11 @@ export function watchAutoLock(
   }
 
   async function handleBackground(): Promise<void> {
-    const timeoutMs = session.getDocument(VAULT_SETTINGS).autoLockSec * 1000
+    const { autoLockSec } = session.getDocument(VAULT_SETTINGS)
+    const timeoutMs = Math.max(
+      autoLockSec * 1000,
+      isSystemPickerOpen() ? MIN_PICKER_TIMEOUT_MS : 0
+    )
     lockUptime = clock.getUptime() + timeoutMs
     try {
       await callbacks.onBackground()

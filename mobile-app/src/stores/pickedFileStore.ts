@@ -3,6 +3,7 @@ import { MAX_FILE_BYTES } from '@sixfold/vault-core/importers/limits'
 import type { Files } from '../services/files'
 import { defineAppStore } from './defineStore'
 import type { SessionScope } from './scopes'
+import { runSystemPicker } from './systemPicker'
 
 export interface PickedFile {
   /** Null for scanned transfer codes. */
@@ -27,7 +28,7 @@ export const getPickedFileStore = defineAppStore<{
 
 /** Resolves to null when the user cancels. */
 export async function pickFile(files: Files): Promise<PickedFile | null> {
-  const result = await files.pickFile(MAX_FILE_BYTES)
+  const result = await runSystemPicker(() => files.pickFile(MAX_FILE_BYTES))
   if (result.status === 'cancelled') return null
   return {
     name: result.name,

@@ -7,6 +7,7 @@ import { getLinkStore } from '../../stores/linkStore'
 import { useSessionScope } from '../../stores/scopes'
 import { useOpenTransferCode } from '../import/useOpenTransferCode'
 import { readAccountUri, type UriSource } from './readAccountUri'
+import { runSystemPicker } from '../../stores/systemPicker'
 
 /** Reads an account from scanned text, a photo or the clipboard. `errorMessage` explains the latest failure. */
 export function useAccountSources(onAccount: (account: OtpAccount) => void) {
@@ -29,7 +30,7 @@ export function useAccountSources(onAccount: (account: OtpAccount) => void) {
   }
 
   const [scanPhoto, isScanningPhoto] = useAsyncAction(async () => {
-    const result = await services.qrScanner.scanPhoto()
+    const result = await runSystemPicker(() => services.qrScanner.scanPhoto())
     if (result.status === 'noCode')
       showError(
         t`There’s no readable QR code in that photo. Try a sharper one, or a screenshot.`

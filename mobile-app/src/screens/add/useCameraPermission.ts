@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react'
 import { useServices } from '../../stores/scopes'
 import type { CameraProblem } from './addFlow'
+import { runSystemPicker } from '../../stores/systemPicker'
 
 export function useCameraPermission(
   onProblem: (problem: CameraProblem) => void
@@ -11,7 +12,7 @@ export function useCameraPermission(
 
   useEffect(() => {
     let isMounted = true
-    qrScanner.requestCameraPermission().then(
+    runSystemPicker(() => qrScanner.requestCameraPermission()).then(
       (isGranted) => {
         if (isGranted) setHasPermission(true)
         else if (isMounted) reportProblem('denied')

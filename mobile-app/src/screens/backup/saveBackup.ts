@@ -2,6 +2,7 @@ import { createBackupStatus } from '@sixfold/vault-core/backup/backupStatus'
 import { reportSavedBackup } from '../../stores/savedBackupStore'
 import type { SessionScope } from '../../stores/scopes'
 import { createFileName } from './backupLabels'
+import { runSystemPicker } from '../../stores/systemPicker'
 
 /** Resolves to the file's name once it is verified and saved, or to null when the user cancels. */
 export async function saveBackup(
@@ -23,12 +24,14 @@ export async function saveBackup(
   if (session.isLocked) return null
 
   const name = createFileName('backup', backup.createdAt, 'sixfold')
-  const outcome = await services.files.saveFile({
-    name,
-    mimeType: 'application/octet-stream',
-    bytes,
-    verify
-  })
+  const outcome = await runSystemPicker(() =>
+    services.files.saveFile({
+      name,
+      mimeType: 'application/octet-stream',
+      bytes,
+      verify
+    })
+  )
   if (outcome === 'cancelled') return null
   reportSavedBackup(scope, createBackupStatus(backup))
   return name

@@ -4,6 +4,7 @@ import type { ExportFormat } from '@sixfold/vault-core/exporters/planExport'
 import type { Item } from '@sixfold/vault-core/vault/items'
 import type { SessionScope } from '../../stores/scopes'
 import { createFileName } from '../backup/backupLabels'
+import { runSystemPicker } from '../../stores/systemPicker'
 
 export type ExportOutcome =
   | { status: 'saved'; fileName: string }
@@ -46,11 +47,13 @@ async function saveText(
 ): Promise<ExportOutcome> {
   if (session.isLocked) return { status: 'cancelled' }
   const fileName = createFileName('export', services.clock.getTime(), extension)
-  const outcome = await services.files.saveFile({
-    name: fileName,
-    mimeType,
-    bytes: encodeUtf8(text)
-  })
+  const outcome = await runSystemPicker(() =>
+    services.files.saveFile({
+      name: fileName,
+      mimeType,
+      bytes: encodeUtf8(text)
+    })
+  )
   return outcome === 'success'
     ? { status: 'saved', fileName }
     : { status: 'cancelled' }

@@ -22,6 +22,7 @@ import type { CameraProblem } from '../add/addFlow'
 import { useCameraPermission } from '../add/useCameraPermission'
 import { describeImportError } from './importMessages'
 import { ScanProgress } from './ScanProgress'
+import { runSystemPicker } from '../../stores/systemPicker'
 
 export function ScanTransferScreen() {
   const { t } = useLingui()
@@ -63,7 +64,7 @@ export function ScanTransferScreen() {
   }
 
   const [scanPhoto, isScanningPhoto] = useAsyncAction(async () => {
-    const result = await qrScanner.scanPhoto()
+    const result = await runSystemPicker(() => qrScanner.scanPhoto())
     if (result.status === 'noCode') {
       showToast(
         t`There’s no readable QR code in that photo. Try a sharper one, or a screenshot.`,
