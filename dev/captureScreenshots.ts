@@ -39,7 +39,7 @@ async function startPreview() {
   return { url: server.resolvedUrls!.local[0]!, stop: () => server.close() }
 }
 
-/** A palette makes the file about a third of the size. */
+/** The screens have few colours, so a palette keeps the file small. */
 async function saveScreenshot(page: Page, fileName: string) {
   await sharp(await page.screenshot())
     .png({ palette: true, dither: 0, effort: 4 })
