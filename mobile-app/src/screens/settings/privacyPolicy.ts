@@ -1,5 +1,5 @@
 import type { DeviceInfo } from '../../services/deviceInfo'
 
 export function getPrivacyPolicyUrl({ apiBaseUrl }: DeviceInfo): string {
-  return new URL('/static/privacy.html', apiBaseUrl).href
+  return new URL('/privacy.html', apiBaseUrl).href
 }
