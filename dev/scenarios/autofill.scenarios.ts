@@ -7,6 +7,7 @@ import {
   LINKED_APP,
   UNLINKED_APP
 } from '../stand-ins/sampleSite'
+import { STALLED_SITE_URL } from '../stand-ins/sheetStandIns'
 import type { Scenario } from './scenario'
 import type { ScenarioSteps } from './scenarioSteps'
 import { createSheetScenario, PASSKEY_VAULT } from './sheetScenario'
@@ -111,6 +112,15 @@ export const scenarios: Scenario[] = [
     }
   }),
   createSheetScenario(NEW_SITE, {
+    name: 'autofill-discard',
+    async run({ press, fill, findText }) {
+      await press('New login')
+      await fill('Username', 'ann@example.com')
+      await press('Back')
+      await findText('Discard this login?')
+    }
+  }),
+  createSheetScenario(NEW_SITE, {
     name: 'autofill-generator',
     async run({ press, findText }) {
       await press('New login')
@@ -141,6 +151,20 @@ export const scenarios: Scenario[] = [
     prepare: undefined,
     run: ({ findText }) => findText('This needs Premium')
   }),
+  createSheetScenario(GITHUB, {
+    name: 'autofill-unreadable',
+    isLocked: true,
+    prepare: (device) => device.database.reopen(new Uint8Array(4096).fill(7)),
+    run: ({ findText }) => findText(/Open the Sixfold app to see what to do/)
+  }),
+  createSheetScenario(
+    buildFormRequest({ app: UNLINKED_APP, url: STALLED_SITE_URL }),
+    {
+      name: 'autofill-checking',
+      run: ({ findControl }) =>
+        findControl('Checking who’s asking…', 'progressbar')
+    }
+  ),
   createSheetScenario(GITHUB, {
     name: 'autofill-no-vault',
     vault: 'none',

@@ -3,6 +3,9 @@ import { createAppLifecycleStandIn } from './appLifecycleStandIn'
 import { serveAssetLinks } from './sampleSite'
 import type { SimulatedDevice } from './simulatedDevice'
 
+/** Never answers and ignores the timeout, so that a scenario can show the wait. */
+export const STALLED_SITE_URL = 'https://stalled.example.com'
+
 /** The sheet is in the foreground while the app is not, and the sample site answers it instead of the internet. */
 export function createSheetStandIns({
   services
@@ -15,6 +18,8 @@ export function createSheetStandIns({
       ...network,
       async fetch(request) {
         if (!network.isOnline()) throw new TypeError('Network request failed')
+        if (request.url.startsWith(STALLED_SITE_URL))
+          return new Promise(() => {})
         return serveAssetLinks(request)
       }
     }
