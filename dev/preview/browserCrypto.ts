@@ -1,4 +1,5 @@
 import { cbc, gcm } from '@noble/ciphers/aes.js'
+import { hkdf } from '@noble/hashes/hkdf.js'
 import { hmac } from '@noble/hashes/hmac.js'
 import { sha1 } from '@noble/hashes/legacy.js'
 import { sha256, sha512 } from '@noble/hashes/sha2.js'
@@ -32,6 +33,9 @@ export const browserCrypto: CryptoProvider = {
     decryptOrNull(() => gcm(key, nonce, associatedData).decrypt(ciphertext)),
   decryptAesCbc: ({ key, iv, ciphertext }) =>
     decryptOrNull(() => cbc(key, iv).decrypt(ciphertext)),
+
+  deriveHkdf: ({ secret, info, keyLength }) =>
+    hkdf(sha256, secret, undefined, info, keyLength),
 
   async derivePbkdf2({ algorithm, password, salt, rounds, keyLength }) {
     const passwordKey = await crypto.subtle.importKey(

@@ -3,6 +3,7 @@ import {
   createDecipheriv,
   createHash,
   createHmac,
+  hkdfSync,
   pbkdf2,
   randomBytes,
   scrypt
@@ -16,6 +17,7 @@ export const nodeCrypto = createCryptoAdapter({
   createDecipheriv,
   createHash,
   createHmac,
+  hkdfSync,
   pbkdf2,
   randomBytes,
   scrypt,

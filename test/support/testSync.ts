@@ -71,7 +71,7 @@ export function readStoredPayload(
   server: InMemoryServer,
   syncKey = SAMPLE_SYNC_KEY
 ) {
-  const { encryptionKey } = deriveSyncSecrets(syncKey)
+  const { encryptionKey } = deriveSyncSecrets(nodeCrypto, syncKey)
   const blob = base64.decode(getStoredVault(server).blob)
   return decryptSyncBlob(nodeCrypto, encryptionKey, blob)
 }

@@ -27,6 +27,16 @@ it('computes the HMAC of RFC 4231 test case 2', () => {
   ).toBe('5bdcc146bf60754e6a042426089575c75a003f089d2739839dec58b964ec3843')
 })
 
+it('derives the HKDF key of RFC 5869 test case 3', () => {
+  const secret = new Uint8Array(22).fill(0x0b)
+
+  expect(
+    encodeHex(
+      crypto.deriveHkdf({ secret, info: new Uint8Array(), keyLength: 32 })
+    )
+  ).toBe('8da4e775a563c18f715f802a063c5a31b8a11f5c5ee1879ec3454e5f3c738d2d')
+})
+
 describe('AES-GCM', () => {
   const plaintext = encodeText('secret')
   const associatedData = encodeText('record')

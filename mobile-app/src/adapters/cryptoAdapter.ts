@@ -40,6 +40,13 @@ export interface CryptoLibrary {
     key: Uint8Array,
     iv: Uint8Array
   ): Cipher
+  hkdfSync(
+    digestName: string,
+    secret: Uint8Array,
+    salt: Uint8Array,
+    info: Uint8Array,
+    keyLength: number
+  ): ArrayBuffer | Uint8Array
   pbkdf2(
     password: Uint8Array,
     salt: Uint8Array,
@@ -140,6 +147,18 @@ export function createCryptoAdapter(library: CryptoLibrary): CryptoProvider {
         return null
       }
     },
+
+    // Node returns an ArrayBuffer, and quick-crypto a Buffer.
+    deriveHkdf: ({ secret, info, keyLength }) =>
+      new Uint8Array(
+        library.hkdfSync(
+          DIGEST_NAMES.SHA256,
+          secret,
+          new Uint8Array(),
+          info,
+          keyLength
+        )
+      ),
 
     derivePbkdf2: ({ algorithm, password, salt, rounds, keyLength }) =>
       deriveKey((callback) =>

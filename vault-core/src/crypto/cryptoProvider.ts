@@ -8,7 +8,7 @@ interface AesGcmParameters {
   associatedData?: Uint8Array
 }
 
-/** The primitives that the platform supplies. Key derivation runs off the JavaScript thread. */
+/** The primitives that the platform supplies. Derivation from a password runs off the JavaScript thread. */
 export interface CryptoProvider {
   generateRandomBytes(length: number): Uint8Array
   computeHash(algorithm: HashAlgorithm, data: Uint8Array): Uint8Array
@@ -31,6 +31,12 @@ export interface CryptoProvider {
     iv: Uint8Array
     ciphertext: Uint8Array
   }): Uint8Array | null
+  /** HKDF-SHA256 without a salt, for a `secret` that is already random. */
+  deriveHkdf(parameters: {
+    secret: Uint8Array
+    info: Uint8Array
+    keyLength: number
+  }): Uint8Array
   derivePbkdf2(parameters: {
     algorithm: HashAlgorithm
     password: Uint8Array

@@ -156,7 +156,10 @@ export class SyncEngine {
     const token = await readSignInToken(this.session)
     const state = this.session.getDocument(SYNC_STATE)
     if (token !== null && isSyncEnabled(state)) {
-      const { syncToken } = deriveSyncSecrets(state.syncKey)
+      const { syncToken } = deriveSyncSecrets(
+        this.session.device.crypto,
+        state.syncKey
+      )
       this.liveUpdates.connect({ token, syncToken })
     }
     return token !== null

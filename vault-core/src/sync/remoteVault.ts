@@ -45,7 +45,7 @@ export async function downloadBlob(
   options: { ifNoneMatch?: string; expectedByteCount?: number } = {}
 ): Promise<DownloadedBlob> {
   const { ifNoneMatch, expectedByteCount = MAX_BLOB_BYTE_COUNT } = options
-  const { syncToken } = deriveSyncSecrets(syncKey)
+  const { syncToken } = deriveSyncSecrets(server.crypto, syncKey)
   try {
     return await callServer(
       server,
@@ -75,7 +75,7 @@ export function openRemoteVault(
 ): RemoteVault {
   if (etag === null) return createEmptyRemoteVault(null)
   const bytes = decodeBlob(server, blob ?? '')
-  const { encryptionKey } = deriveSyncSecrets(syncKey)
+  const { encryptionKey } = deriveSyncSecrets(server.crypto, syncKey)
   return {
     etag,
     blobByteCount: bytes.length,
@@ -104,8 +104,9 @@ export async function uploadRemoteVault(
   if (token === null)
     throw new SyncError('sign_in_required', 'token is required to upload')
   const { ifMatch, payload, newSyncKey } = upload
-  const secrets = deriveSyncSecrets(syncKey)
-  const newSecrets = newSyncKey === null ? null : deriveSyncSecrets(newSyncKey)
+  const secrets = deriveSyncSecrets(server.crypto, syncKey)
+  const newSecrets =
+    newSyncKey === null ? null : deriveSyncSecrets(server.crypto, newSyncKey)
   const { encryptionKey } = newSecrets ?? secrets
   const bytes = encryptSyncBlob(server.crypto, encryptionKey, payload)
   const body = {

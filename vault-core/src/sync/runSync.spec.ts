@@ -146,7 +146,7 @@ describe('merging', () => {
   })
 
   it('passes a payload field of a later release through', async () => {
-    const { encryptionKey } = deriveSyncSecrets(SAMPLE_SYNC_KEY)
+    const { encryptionKey } = deriveSyncSecrets(nodeCrypto, SAMPLE_SYNC_KEY)
     const payload = { ...readStoredPayload(server), folders: ['Work'] }
     storeBlob(
       base64.encode(encryptSyncBlob(nodeCrypto, encryptionKey, payload))
@@ -377,7 +377,7 @@ describe('replacing the sync key', () => {
         pendingSyncKey: null
       })
       expect(getStoredVault(server).syncToken).toBe(
-        deriveSyncSecrets(newKey).syncToken
+        deriveSyncSecrets(nodeCrypto, newKey).syncToken
       )
     }
   )

@@ -97,7 +97,9 @@ export async function deleteAccount(
     )
 
   const { deletionScheduledAt } = await requestDeletion(
-    syncKey === null ? undefined : deriveSyncSecrets(syncKey).syncToken
+    syncKey === null
+      ? undefined
+      : deriveSyncSecrets(server.crypto, syncKey).syncToken
   ).catch((error: unknown) => {
     if (isSyncError(error, 'wrong_key')) return requestDeletion()
     throw error

@@ -5,7 +5,10 @@ import { nodeCrypto } from '../../../test/support/nodeCrypto'
 import { decryptSyncBlob, encryptSyncBlob, type SyncPayload } from './syncBlob'
 import { deriveSyncSecrets } from './syncKey'
 
-const { encryptionKey, syncToken } = deriveSyncSecrets(fixture.syncKey)
+const { encryptionKey, syncToken } = deriveSyncSecrets(
+  nodeCrypto,
+  fixture.syncKey
+)
 const payload = fixture.payload as SyncPayload
 const blob = base64.decode(fixture.blob)
 const decrypt = (bytes: Uint8Array) =>

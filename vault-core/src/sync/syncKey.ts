@@ -1,5 +1,4 @@
 import { concatBytes, equalBytes } from '@noble/ciphers/utils.js'
-import { hkdf } from '@noble/hashes/hkdf.js'
 import { sha256 } from '@noble/hashes/sha2.js'
 import { base32crockford, hex } from '@scure/base'
 import type { CryptoProvider } from '../crypto/cryptoProvider'
@@ -29,10 +28,13 @@ export function generateSyncKey(crypto: CryptoProvider): SyncKey {
   return base32crockford.encode(concatBytes(secret, computeChecksum(secret)))
 }
 
-export function deriveSyncSecrets(syncKey: SyncKey): SyncSecrets {
+export function deriveSyncSecrets(
+  crypto: CryptoProvider,
+  syncKey: SyncKey
+): SyncSecrets {
   const secret = base32crockford.decode(syncKey).subarray(0, SECRET_LENGTH)
   const deriveBytes = (info: string) =>
-    hkdf(sha256, secret, undefined, encodeUtf8(info), KEY_LENGTH)
+    crypto.deriveHkdf({ secret, info: encodeUtf8(info), keyLength: KEY_LENGTH })
   return {
     encryptionKey: deriveBytes('sixfold:sync:encryption-key:1'),
     syncToken: hex.encode(deriveBytes('sixfold:sync:token:1'))
