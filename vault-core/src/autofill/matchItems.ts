@@ -1,4 +1,3 @@
-import { listLoginDomains } from '../logins/loginUrls'
 import type { ItemIndex } from '../vault/ItemIndex'
 import type { Login, OtpEntry } from '../vault/items'
 import { listAppUrls } from './androidApp'
@@ -50,9 +49,9 @@ export function listLoginSites(login: Login): Site[] {
 }
 
 function listMatchedSites(login: Login, requestingSites: Site[]): Site[] {
-  // The domains are cached, so most logins need no parsing.
-  const domains = listLoginDomains(login)
-  if (!requestingSites.some(({ domain }) => domains.includes(domain))) return []
+  // Parsing a URL is slow, and a text search rules out nearly every login.
+  const urlText = login.urls.join(' ').toLowerCase()
+  if (!requestingSites.some(({ domain }) => urlText.includes(domain))) return []
   return listLoginSites(login).filter((savedSite) =>
     requestingSites.some((site) => isSiteMatch(savedSite, site))
   )
