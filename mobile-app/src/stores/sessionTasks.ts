@@ -1,5 +1,6 @@
 import { resetThrottle } from '@sixfold/vault-core/unlock/throttle'
 import { purgeExpiredItems } from '@sixfold/vault-core/vault/itemOperations'
+import { maintainRecordCache } from '@sixfold/vault-core/vault/updateRecordCache'
 import { startBreachMonitor } from './breachStore'
 import { getDraftStore } from './draftStore'
 import { watchPurchases } from './purchases'
@@ -17,6 +18,7 @@ export async function startSessionTasks(scope: SessionScope): Promise<void> {
   watchPurchases(scope)
   watchSavedBackups(scope)
   startBreachMonitor(scope)
+  maintainRecordCache(scope.session)
   await getDraftStore(scope).getState().clearSavedDrafts()
   // A password unlock has reset it already. A biometric unlock has not.
   await resetThrottle(scope.session.device)

@@ -62,6 +62,13 @@ describe('searchItems', () => {
 })
 
 describe('update', () => {
+  const readLists = (index: ItemIndex) => [
+    index.listItems('otp'),
+    index.searchItems('l'),
+    new Set(index.listActiveRecords()),
+    new Set(index.listTrashedItems())
+  ]
+
   it('leaves the same lists as building the index again', () => {
     const editArbitrary = fc.record({
       id: fc.constantFrom('a', 'b', 'c', 'd', 'e'),
@@ -73,7 +80,7 @@ describe('update', () => {
         const index = new ItemIndex()
         const records = new Map<string, VaultRecord>()
         for (const { id, issuer, trashedAt } of edits) {
-          index.searchItems('a')
+          readLists(index)
           records.set(
             id,
             createRecord(
@@ -87,10 +94,7 @@ describe('update', () => {
         const rebuilt = new ItemIndex()
         rebuilt.update([...records.values()], [])
 
-        expect([index.listItems('otp'), index.searchItems('l')]).toEqual([
-          rebuilt.listItems('otp'),
-          rebuilt.searchItems('l')
-        ])
+        expect(readLists(index)).toEqual(readLists(rebuilt))
       }),
       { seed: 1 }
     )

@@ -5,7 +5,12 @@ import { VaultError } from './vaultError'
 
 const ENVELOPE_FORMAT_VERSION = 1
 
-export type EnvelopePurpose = 'record' | 'document' | 'vault-key' | 'key-check'
+export type EnvelopePurpose =
+  | 'record'
+  | 'segment'
+  | 'document'
+  | 'vault-key'
+  | 'key-check'
 
 /** Binds an envelope to its purpose and its row, so that it cannot be moved to another. */
 export function encodeAssociatedData(

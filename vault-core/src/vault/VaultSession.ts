@@ -12,6 +12,7 @@ import {
   readEnvelopes,
   writeVaultContent
 } from './storage/envelopeTables'
+import { readRecords } from './storage/recordCache'
 import {
   readVaultHeader,
   writeVaultHeader,
@@ -178,7 +179,7 @@ export class VaultSession {
     this.cipher.destroy()
     this.records.clear()
     this.documents.clear()
-    this.items.clear()
+    this.items.reset(this.records)
     this.listeners.clear()
     for (const listener of this.lockListeners) listener()
     this.lockListeners.clear()
@@ -214,17 +215,14 @@ export class VaultSession {
   }
 
   private async loadRecords(database: Database): Promise<void> {
-    const rows = await readEnvelopes(database, 'record', this.header.id)
+    const { records, damagedRecordIds } = await readRecords(
+      database,
+      this.cipher
+    )
     this.cipher.assertUsable()
-    this.records = new Map()
-    this.damagedRecordIds = new Set()
-    for (const { id, envelope } of rows) {
-      const record = this.cipher.openJson<VaultRecord>('record', id, envelope)
-      if (record) this.records.set(id, record)
-      else this.damagedRecordIds.add(id)
-    }
-    this.items.clear()
-    this.items.update([...this.records.values()], [])
+    this.records = records
+    this.damagedRecordIds = damagedRecordIds
+    this.items.reset(records)
     this.hasLoadedRecords = true
   }
 

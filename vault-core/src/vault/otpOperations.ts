@@ -104,9 +104,11 @@ export function sortOtpEntries(
       (first, second) =>
         (copyCounts[second.id] ?? 0) - (copyCounts[first.id] ?? 0)
     )
-  return sorted
-    .filter((entry) => entry.pinned)
-    .concat(sorted.filter((entry) => !entry.pinned))
+  const pinnedEntries: OtpEntry[] = []
+  const otherEntries: OtpEntry[] = []
+  for (const entry of sorted)
+    (entry.pinned ? pinnedEntries : otherEntries).push(entry)
+  return pinnedEntries.concat(otherEntries)
 }
 
 function buildRetiredRecords(

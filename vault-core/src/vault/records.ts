@@ -75,15 +75,17 @@ export function listLiveVersions(record: VaultRecord): LiveVersion[] {
 }
 
 /** Null for a purged record and for an item type that this release does not know. */
-export function getRecordItem(record: VaultRecord): Item | null {
+export function getItemVersion(record: VaultRecord): LiveVersion | null {
   const version = getNewestVersion(record)
-  if (version.deleted || !ITEM_TYPES.includes(version.type)) return null
-  return {
-    ...version,
-    id: record.id,
-    counter: record.counter,
-    usedCodeIds: record.usedCodeIds
-  }
+  return version.deleted || !ITEM_TYPES.includes(version.type) ? null : version
+}
+
+export function getRecordItem(record: VaultRecord): Item | null {
+  const version = getItemVersion(record)
+  if (!version) return null
+  const { id, counter, usedCodeIds } = record
+  // In V8, fields that follow a spread make the object more than twice as slow to build and to read.
+  return Object.assign({}, version, { id, counter, usedCodeIds })
 }
 
 export function getVersionContent(version: LiveVersion): ItemContent {

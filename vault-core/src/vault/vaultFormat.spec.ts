@@ -1,30 +1,31 @@
 import { createDecipheriv, pbkdf2Sync } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
+import type { SimulatedDevice } from '../../../dev/stand-ins/simulatedDevice'
 import { createTestDevice } from '../../../test/support/testDevice'
 import { getSession } from '../../../test/support/testVault'
 import { unlockWithPassword } from '../unlock/unlockVault'
-import expectedRecords from './fixtures/vault-v1.records.json'
+import v1Records from './fixtures/vault-v1.records.json'
+import v2Segment from './fixtures/vault-v2.segment.json'
 import { VAULT_SETTINGS } from './settings'
 import { openVaultDevice } from './vaultDevice'
 
-// The fixture is frozen. A change that breaks these tests needs a migration, never a new fixture.
+// The fixtures are frozen. A change that breaks these tests needs a migration, never a changed fixture.
 const FIXTURE_PASSWORD = 'café orbit lantern fig'
 
-async function loadFixtureServices() {
+async function loadFixture(schemaVersion: number) {
   const device = await createTestDevice()
   device.database.reopen(
-    readFileSync(path.join(__dirname, 'fixtures/vault-v1.sqlite'))
+    readFileSync(
+      path.join(__dirname, `fixtures/vault-v${schemaVersion}.sqlite`)
+    )
   )
-  return device.services
+  return device
 }
 
-async function unlockFixture() {
+async function unlockVault({ services }: SimulatedDevice) {
   return getSession(
-    await unlockWithPassword(
-      await openVaultDevice(await loadFixtureServices()),
-      FIXTURE_PASSWORD
-    )
+    await unlockWithPassword(await openVaultDevice(services), FIXTURE_PASSWORD)
   )
 }
 
@@ -48,60 +49,90 @@ function decryptEnvelope(
   ])
 }
 
-describe('a vault of format 1', () => {
-  it('opens with all its records', async () => {
-    expect(new Set((await unlockFixture()).listRecords())).toEqual(
-      new Set(expectedRecords)
-    )
-  })
-
-  it('opens with its settings', async () => {
-    expect(
-      (await unlockFixture()).getDocument(VAULT_SETTINGS).autoLockSec
-    ).toBe(300)
-  })
-
-  it('decrypts as the format page describes', async () => {
-    const { database } = await loadFixtureServices()
-    const [vault] = await database.execute('SELECT * FROM vaults')
-    const {
-      id: vaultId,
-      kdf_salt,
-      kdf_rounds,
-      wrapped_key
-    } = vault as {
+/** Follows docs/vault-format.md. Returns the plaintext of each row of `table`. */
+async function decryptTable(
+  { services: { database } }: SimulatedDevice,
+  table: string,
+  purpose: string
+): Promise<unknown[]> {
+  const [vault] = (await database.execute('SELECT * FROM vaults')) as [
+    {
       id: string
       kdf_salt: Uint8Array
       kdf_rounds: number
       wrapped_key: Uint8Array
     }
-    const wrappingKey = pbkdf2Sync(
-      FIXTURE_PASSWORD.normalize('NFKD'),
-      kdf_salt,
-      kdf_rounds,
-      32,
-      'sha256'
-    )
-    const vaultKey = decryptEnvelope(
-      wrappingKey,
-      wrapped_key,
-      `sixfold:vault-key:1:${vaultId}:`
-    )
+  ]
+  const wrappingKey = pbkdf2Sync(
+    FIXTURE_PASSWORD.normalize('NFKD'),
+    vault.kdf_salt,
+    vault.kdf_rounds,
+    32,
+    'sha256'
+  )
+  const vaultKey = decryptEnvelope(
+    wrappingKey,
+    vault.wrapped_key,
+    `sixfold:vault-key:1:${vault.id}:`
+  )
 
-    const rows = (await database.execute('SELECT * FROM records')) as {
-      id: string
-      envelope: Uint8Array
-    }[]
-    const records = rows.map(({ id, envelope }) =>
-      JSON.parse(
-        decryptEnvelope(
-          vaultKey,
-          envelope,
-          `sixfold:record:1:${vaultId}:${id}`
-        ).toString()
-      )
+  const rows = (await database.execute(`SELECT * FROM ${table}`)) as {
+    id: string
+    envelope: Uint8Array
+  }[]
+  return rows.map(({ id, envelope }) =>
+    JSON.parse(
+      decryptEnvelope(
+        vaultKey,
+        envelope,
+        `sixfold:${purpose}:1:${vault.id}:${id}`
+      ).toString()
     )
+  )
+}
 
-    expect(new Set(records)).toEqual(new Set(expectedRecords))
+describe.each([
+  [1, v1Records],
+  [2, [...v1Records, ...v2Segment]]
+])('a vault of schema %i', (schemaVersion, expectedRecords) => {
+  it('opens with all its records', async () => {
+    const session = await unlockVault(await loadFixture(schemaVersion))
+
+    expect(new Set(session.listRecords())).toEqual(new Set(expectedRecords))
   })
+
+  it('opens with its settings', async () => {
+    const session = await unlockVault(await loadFixture(schemaVersion))
+
+    expect(session.getDocument(VAULT_SETTINGS).autoLockSec).toBe(300)
+  })
+
+  it('decrypts as the format page describes', async () => {
+    const device = await loadFixture(schemaVersion)
+
+    expect(new Set(await decryptTable(device, 'records', 'record'))).toEqual(
+      new Set(expectedRecords)
+    )
+  })
+})
+
+it('decrypts a segment as the format page describes', async () => {
+  const segments = await decryptTable(
+    await loadFixture(2),
+    'segments',
+    'segment'
+  )
+
+  expect(segments).toEqual([v2Segment])
+})
+
+it('opens a vault of schema 1 whole after its migration failed halfway', async () => {
+  const device = await loadFixture(1)
+  device.database.fillDisk(2)
+  await expect(openVaultDevice(device.services)).rejects.toThrow('disk is full')
+  device.database.freeDisk()
+
+  const session = await unlockVault(device)
+
+  expect(new Set(session.listRecords())).toEqual(new Set(v1Records))
 })

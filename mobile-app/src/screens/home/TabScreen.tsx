@@ -1,6 +1,5 @@
 import { useLingui } from '@lingui/react/macro'
 import { useIsFocused } from '@react-navigation/native'
-import { ITEM_TYPES } from '@sixfold/vault-core/vault/items'
 import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { IconButton } from '../../components/IconButton'
@@ -32,8 +31,8 @@ export function TabScreen({
   const { t } = useLingui()
   const [query, setQuery] = useState('')
   const isFocused = useIsFocused()
-  const hasItems = useSessionValue(({ items }) =>
-    ITEM_TYPES.some((type) => items.listItems(type).length > 0)
+  const hasItems = useSessionValue(
+    ({ items }) => items.listActiveRecords().length > 0
   )
   const isSearching = hasItems && query.trim() !== ''
   useAndroidBack(() => setQuery(''), isSearching && isFocused)

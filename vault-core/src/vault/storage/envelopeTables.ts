@@ -6,7 +6,11 @@ import type { VaultCipher } from '../VaultCipher'
 /** Rows in one statement. The JavaScript thread is free between statements. */
 const BATCH_SIZE = 250
 
-const TABLE_NAMES = { record: 'records', document: 'documents' } as const
+const TABLE_NAMES = {
+  record: 'records',
+  segment: 'segments',
+  document: 'documents'
+} as const
 
 type StoredPurpose = keyof typeof TABLE_NAMES
 
@@ -46,7 +50,7 @@ export async function writeVaultContent(
   await writeEnvelopes(transaction, 'document', cipher, documentEntries)
 }
 
-async function writeEnvelopes(
+export async function writeEnvelopes(
   transaction: Database,
   purpose: StoredPurpose,
   cipher: VaultCipher,

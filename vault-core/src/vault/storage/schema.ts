@@ -34,6 +34,23 @@ const MIGRATIONS: string[][] = [
       id TEXT PRIMARY KEY,
       json TEXT NOT NULL
     ) STRICT`
+  ],
+  [
+    `CREATE TABLE segments (
+      vault_id TEXT NOT NULL,
+      id TEXT NOT NULL,
+      envelope BLOB NOT NULL,
+      PRIMARY KEY (vault_id, id)
+    ) STRICT`,
+    `CREATE TRIGGER delete_segment_after_insert AFTER INSERT ON records BEGIN
+      DELETE FROM segments WHERE vault_id = NEW.vault_id AND id = substr(NEW.id, 1, 2);
+    END`,
+    `CREATE TRIGGER delete_segment_after_update AFTER UPDATE ON records BEGIN
+      DELETE FROM segments WHERE vault_id = OLD.vault_id AND id = substr(OLD.id, 1, 2);
+    END`,
+    `CREATE TRIGGER delete_segment_after_delete AFTER DELETE ON records BEGIN
+      DELETE FROM segments WHERE vault_id = OLD.vault_id AND id = substr(OLD.id, 1, 2);
+    END`
   ]
 ]
 
