@@ -3,6 +3,7 @@
 pub mod accounts;
 mod connection_manager;
 pub mod jobs;
+mod prepared_update;
 pub mod rate_limits;
 mod schema;
 pub mod sign_in_codes;

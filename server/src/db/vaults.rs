@@ -3,6 +3,7 @@ use diesel::prelude::*;
 use diesel::sql_types::Binary;
 use uuid::Uuid;
 
+use super::prepared_update::PreparedUpdate;
 use super::schema::{accounts, vaults};
 use super::{ACCOUNT_CHANNEL, jobs, pg_notify, subscriptions};
 use crate::auth::sync_token::SyncTokenHash;
@@ -128,15 +129,18 @@ pub fn write_vault(
     );
 
     let outcome = if let Some(expected_etag) = write.if_match {
-        diesel::update(vaults::table.find(account_id))
-            .filter(vaults::etag.eq(expected_etag))
-            .filter(vaults::sync_token_hash.eq(access.sync_token_hash.as_bytes()))
-            .filter(exists(subscriptions::filter_premium_subscriptions(
-                account_id,
-            )))
-            .set(values)
-            .returning(results)
-            .get_result::<(String, bool)>(connection)
+        let is_premium = exists(subscriptions::filter_premium_subscriptions(account_id));
+        let update = PreparedUpdate {
+            table: vaults::table,
+            changeset: values.as_changeset(),
+            predicate: vaults::account_id
+                .eq(account_id)
+                .and(vaults::etag.eq(expected_etag))
+                .and(vaults::sync_token_hash.eq(access.sync_token_hash.as_bytes()))
+                .and(is_premium),
+            returning: results,
+        };
+        update.get_result::<(String, bool)>(connection)
     } else {
         authorize_write(connection, access)?;
         diesel::insert_into(vaults::table)
