@@ -15,20 +15,27 @@ import {
 } from '../../navigation/vaultNavigation'
 import { useIdentityChecks } from '../../stores/identityStore'
 import { useSession } from '../../stores/scopes'
-import { useItemOfType } from '../../stores/vaultHooks'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 import { TagsField } from '../items/TagsField'
+import { useEditedItem } from '../items/useEditedItem'
 import { AdvancedOtpFields } from './AdvancedOtpFields'
 import { formatOtpFormError } from './formatOtpFormError'
 import { OtpFields } from './OtpFields'
 import { useOtpForm } from './useOtpForm'
 
 export function EditCodeScreen() {
-  const entry = useItemOfType('otp', useRouteParams<'EditCode'>().id)
-  return entry ? <EditCodeForm entry={entry} /> : <MissingItemScreen />
+  const { id } = useRouteParams<'EditCode'>()
+  const { item, reviveItem } = useEditedItem('otp', id)
+  if (!item) return <MissingItemScreen />
+  return <EditCodeForm entry={item} reviveItem={reviveItem} />
 }
 
-function EditCodeForm({ entry }: { entry: OtpEntry }) {
+interface EditCodeFormProps {
+  entry: OtpEntry
+  reviveItem: () => Promise<void>
+}
+
+function EditCodeForm({ entry, reviveItem }: EditCodeFormProps) {
   const { t } = useLingui()
   const navigation = useVaultNavigation()
   const session = useSession()
@@ -40,6 +47,7 @@ function EditCodeForm({ entry }: { entry: OtpEntry }) {
   const [save, isSaving] = useAsyncAction(() =>
     form.handleSubmit(async (result) => {
       const patch = getChangedOtpFields(baseAccount, result)
+      await reviveItem()
       const id = await editOtpEntry(session, entry.id, patch)
       allowLeaving()
       navigation.popTo('CodeDetail', { id })

@@ -17,9 +17,9 @@ import {
   useVaultNavigation
 } from '../../navigation/vaultNavigation'
 import { useSession } from '../../stores/scopes'
-import { useItemOfType } from '../../stores/vaultHooks'
 import { MissingItemScreen } from '../items/MissingItemScreen'
 import { TagsField } from '../items/TagsField'
+import { useEditedItem } from '../items/useEditedItem'
 import { LinkedCodeField } from './LinkedCodeField'
 import { PasswordField } from './PasswordField'
 import { useLoginForm } from './useLoginForm'
@@ -27,11 +27,17 @@ import { WebsiteFields } from './WebsiteFields'
 
 export function LoginFormScreen() {
   const id = useRouteParams<'LoginForm'>()?.id
-  const login = useItemOfType('login', id)
-  return id && !login ? <MissingItemScreen /> : <LoginForm login={login} />
+  const { item, reviveItem } = useEditedItem('login', id)
+  if (id && !item) return <MissingItemScreen />
+  return <LoginForm login={item} reviveItem={reviveItem} />
 }
 
-function LoginForm({ login }: { login: Login | undefined }) {
+interface LoginFormProps {
+  login: Login | undefined
+  reviveItem: () => Promise<void>
+}
+
+function LoginForm({ login, reviveItem }: LoginFormProps) {
   const { t, i18n } = useLingui()
   const navigation = useVaultNavigation()
   const session = useSession()
@@ -44,6 +50,7 @@ function LoginForm({ login }: { login: Login | undefined }) {
   const [save, isSaving] = useAsyncAction(() =>
     form.handleSubmit(async (values) => {
       if (login) {
+        await reviveItem()
         await editLogin(session, login.id, initialValues, values)
         allowLeaving()
         navigation.goBack()

@@ -3,14 +3,15 @@ import { toNoteFormValues } from '@sixfold/vault-core/notes/noteForm'
 import { editNote } from '@sixfold/vault-core/notes/saveNote'
 import { useRouteParams } from '../../navigation/vaultNavigation'
 import { useSession } from '../../stores/scopes'
-import { useItemOfType } from '../../stores/vaultHooks'
 import { MissingItemScreen } from '../items/MissingItemScreen'
+import { useEditedItem } from '../items/useEditedItem'
 import { NoteForm } from './NoteForm'
 
 export function EditNoteScreen() {
   const { t } = useLingui()
   const session = useSession()
-  const note = useItemOfType('note', useRouteParams<'EditNote'>().id)
+  const { id } = useRouteParams<'EditNote'>()
+  const { item: note, reviveItem } = useEditedItem('note', id)
   if (!note) return <MissingItemScreen />
   return (
     <NoteForm
@@ -18,6 +19,7 @@ export function EditNoteScreen() {
       initialValues={toNoteFormValues(note)}
       knownValues={note.codes.map((code) => code.value)}
       onSave={async (edit) => {
+        await reviveItem()
         await editNote(session, note.id, edit)
         return note.id
       }}
