@@ -6,7 +6,7 @@ import {
   seedTravelMode
 } from '../sample-vault/seedProtections'
 import { SAMPLE_ITEMS_WITH_LOGINS } from '../sample-vault/sampleLogins'
-import { seedSync } from '../sample-vault/seedSync'
+import { SAMPLE_EMAIL, seedSync } from '../sample-vault/seedSync'
 import type { VaultSeed } from '../sample-vault/seedVault'
 import {
   confirmMasterPassword,
@@ -90,6 +90,17 @@ export const scenarios: Scenario[] = [
       await openTravelMode(steps, 'Turn off travel mode')
       await confirmMasterPassword(steps)
       await steps.findText('Travel mode is still on')
+    }
+  },
+  {
+    name: 'travel-leave-older-copy',
+    vault,
+    prepare: seedTravelMode,
+    async run(steps) {
+      steps.device.server.setVault(SAMPLE_EMAIL, null)
+      await openTravelMode(steps, 'Turn off travel mode')
+      await confirmMasterPassword(steps)
+      await steps.findText(/^Travel mode is off, but/)
     }
   },
   {

@@ -1,4 +1,5 @@
 import { createLoginContent } from '@sixfold/vault-core/vault/itemContent'
+import { isLocationLockOn } from '@sixfold/vault-core/location/locationLock'
 import {
   BREACH_RESULTS,
   type PasswordResult
@@ -26,6 +27,7 @@ import {
 import { addItem, editItems } from '@sixfold/vault-core/vault/itemOperations'
 import type { VaultSession } from '@sixfold/vault-core/vault/VaultSession'
 import { createInMemoryServer } from '../../dev/in-memory-server/inMemoryServer'
+import { enableSampleLocationLock } from '../../dev/sample-vault/seedProtections'
 import { SAMPLE_EMAIL } from '../../dev/sample-vault/seedSync'
 import { SAMPLE_PASSWORD } from '../../dev/sample-vault/seedVault'
 import {
@@ -183,6 +185,23 @@ describe('entering', () => {
     await enter()
 
     expect(listNoteTitles(session)).toEqual(['Edited', 'Visa'])
+  })
+
+  it('ends the location lock in the transaction that begins travel mode', async () => {
+    const traveller = await createTraveller()
+    const { session } = traveller
+    await enableSampleLocationLock(session)
+    const lockStatesOnTrip = new Set<boolean>()
+    session.subscribe(() => {
+      if (isTravelModeOn(session))
+        lockStatesOnTrip.add(isLocationLockOn(session))
+    })
+
+    await enterTravelMode(session, createEngine(traveller, session), {
+      endsLocationLock: true
+    })
+
+    expect([...lockStatesOnTrip]).toEqual([false])
   })
 })
 

@@ -1,4 +1,4 @@
-import { createDocumentWrite } from '../vault/documents'
+import { createDocumentWrite, type DocumentWrite } from '../vault/documents'
 import { VAULT_SETTINGS } from '../vault/settings'
 import { assertHasMasterPassword } from '../unlock/passwordRequirement'
 import type { VaultSession } from '../vault/VaultSession'
@@ -30,6 +30,17 @@ export async function enableLocationLock(
 /** Keeps the zones. */
 export function disableLocationLock(session: VaultSession): Promise<void> {
   return session.updateDocument(VAULT_SETTINGS, () => ({ locationLock: false }))
+}
+
+/** For use inside `session.commit`. */
+export function buildLocationLockWrite(
+  session: VaultSession,
+  isOn: boolean
+): DocumentWrite {
+  return createDocumentWrite(VAULT_SETTINGS, {
+    ...session.getDocument(VAULT_SETTINGS),
+    locationLock: isOn
+  })
 }
 
 /** Adds `zone`, or replaces the one with its id. */
@@ -82,10 +93,10 @@ function writeZones(session: VaultSession, zones: SafeZone[]): Promise<void> {
   return session.commit(() => ({
     documents: [
       createDocumentWrite(SAFE_ZONES, { zones }),
-      createDocumentWrite(VAULT_SETTINGS, {
-        ...session.getDocument(VAULT_SETTINGS),
-        locationLock: isLocationLockOn(session) && zones.length > 0
-      })
+      buildLocationLockWrite(
+        session,
+        isLocationLockOn(session) && zones.length > 0
+      )
     ]
   }))
 }

@@ -1,3 +1,4 @@
+import { buildLocationLockWrite } from '../location/locationLock'
 import { buildTravelChanges, isHiddenRecord } from '../travel/travelChanges'
 import { isTravelModeOn } from '../travel/travelState'
 import { createDocumentWrite } from '../vault/documents'
@@ -33,6 +34,8 @@ export interface SyncOptions {
   extendsTimeout?: boolean
   /** Travel mode ends in the transaction that stores the download, and begins in the one that follows the upload. */
   travelTransition?: 'enter' | 'leave'
+  /** Switches the location lock off in the transaction that begins travel mode. */
+  endsLocationLock?: boolean
 }
 
 /** What the server held when the run ended. */
@@ -221,7 +224,10 @@ export class SyncRun {
           syncedAt: clock.getTime()
         }
       })
-      return { ...travel, documents: [...travel.documents, stateWrite] }
+      const documents = [...travel.documents, stateWrite]
+      if (this.options.endsLocationLock)
+        documents.push(buildLocationLockWrite(this.session, false))
+      return { ...travel, documents }
     })
   }
 

@@ -10,10 +10,14 @@ type SyncRunner = Pick<SyncEngine, 'syncNow'>
 /** Syncs, then removes the hidden records that the server has confirmed. Resolves to the failure, or to null. */
 export async function enterTravelMode(
   session: VaultSession,
-  engine: SyncRunner
+  engine: SyncRunner,
+  { endsLocationLock = false } = {}
 ): Promise<SyncError | null> {
   assertHasMasterPassword(session)
-  const result = await engine.syncNow({ travelTransition: 'enter' })
+  const result = await engine.syncNow({
+    travelTransition: 'enter',
+    endsLocationLock
+  })
   return result.status === 'failure' && !isTravelModeOn(session)
     ? result.error
     : null

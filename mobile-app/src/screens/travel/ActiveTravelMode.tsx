@@ -1,5 +1,6 @@
 import { useLingui } from '@lingui/react/macro'
 import type { SyncError } from '@sixfold/vault-core/sync/syncError'
+import { SYNC_STATE } from '@sixfold/vault-core/sync/syncState'
 import { leaveTravelMode } from '@sixfold/vault-core/travel/travelMode'
 import { useState } from 'react'
 import { Button } from '../../components/Button'
@@ -28,6 +29,11 @@ export function ActiveTravelMode() {
     if (!(await confirmMasterPassword(t`Enter your master password`))) return
     const failure = await leaveTravelMode(session, engine)
     if (failure) setError(failure)
+    else if (session.getDocument(SYNC_STATE).wasRolledBack)
+      showToast(
+        t`Travel mode is off, but the server had an older copy. If items are missing, sync another device or restore a backup.`,
+        'error'
+      )
     else showToast(t`Travel mode is off. Your items are back.`)
   })
 

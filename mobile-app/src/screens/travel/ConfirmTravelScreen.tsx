@@ -1,6 +1,5 @@
 import { plural } from '@lingui/core/macro'
 import { useLingui } from '@lingui/react/macro'
-import { disableLocationLock } from '@sixfold/vault-core/location/locationLock'
 import type { SyncError } from '@sixfold/vault-core/sync/syncError'
 import {
   enterTravelMode,
@@ -43,9 +42,8 @@ export function ConfirmTravelScreen() {
     setError(null)
     // This also proves that the user knows the password that leaving needs.
     if (!(await confirmMasterPassword(t`Enter your master password`))) return
-    const failure = await enterTravelMode(session, engine)
+    const failure = await enterTravelMode(session, engine, { endsLocationLock })
     if (failure) return setError(failure)
-    if (locationLock && endsLocationLock) await disableLocationLock(session)
     navigation.popTo('TravelMode')
   })
 

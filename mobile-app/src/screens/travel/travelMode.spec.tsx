@@ -5,6 +5,7 @@ import {
   enableSampleLocationLock,
   seedTravelMode
 } from '../../../../dev/sample-vault/seedProtections'
+import { SAMPLE_EMAIL } from '../../../../dev/sample-vault/seedSync'
 import {
   SAMPLE_PASSWORD,
   type VaultSeed
@@ -189,4 +190,14 @@ it('brings the items back after the master password', async () => {
   await confirmPassword()
 
   expect(await screen.findByText('1 of 2')).toBeOnTheScreen()
+})
+
+it('warns that items may be missing when the server has lost its copy', async () => {
+  const device = await launchTravelling()
+  await pressInSecuritySettings(/^Travel mode/, 'Turn off travel mode')
+  device.server.setVault(SAMPLE_EMAIL, null)
+
+  await confirmPassword()
+
+  expect(await screen.findByText(/If items are missing/)).toBeOnTheScreen()
 })
