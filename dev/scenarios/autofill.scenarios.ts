@@ -8,6 +8,7 @@ import {
   UNLINKED_APP
 } from '../stand-ins/sampleSite'
 import { STALLED_SITE_URL } from '../stand-ins/sheetStandIns'
+import type { SimulatedDevice } from '../stand-ins/simulatedDevice'
 import type { Scenario } from './scenario'
 import type { ScenarioSteps } from './scenarioSteps'
 import { createSheetScenario, PASSKEY_VAULT } from './sheetScenario'
@@ -31,6 +32,16 @@ async function openSettings({ press, findText }: ScenarioSteps) {
   await press('Settings')
   await press('AutoFill and passkeys')
   await findText('In your phone’s settings')
+}
+
+async function prepareAndroid(device: SimulatedDevice) {
+  await seedPremium(device)
+  device.services.deviceInfo = {
+    ...device.services.deviceInfo,
+    platform: 'android'
+  }
+  device.credentialProvider.service.identityStore = null
+  device.credentialProvider.setStatus('passwords', 'enabled')
 }
 
 export const scenarios: Scenario[] = [
@@ -193,14 +204,15 @@ export const scenarios: Scenario[] = [
   {
     name: 'autofill-settings-android',
     vault: PASSKEY_VAULT,
+    prepare: prepareAndroid,
+    run: openSettings
+  },
+  {
+    name: 'autofill-settings-old-android',
+    vault: PASSKEY_VAULT,
     async prepare(device) {
-      await seedPremium(device)
-      device.services.deviceInfo = {
-        ...device.services.deviceInfo,
-        platform: 'android'
-      }
-      device.credentialProvider.service.identityStore = null
-      device.credentialProvider.setStatus('passwords', 'enabled')
+      await prepareAndroid(device)
+      device.credentialProvider.setStatus('passkeys', 'unsupported')
     },
     run: openSettings
   }

@@ -34,6 +34,18 @@ export const scenarios: Scenario[] = [
       await findText('Set up AutoFill')
     }
   },
+  {
+    name: 'passkeys-old-android',
+    vault: PASSKEY_VAULT,
+    async prepare(device) {
+      await seedPremium(device)
+      device.credentialProvider.setStatus('passkeys', 'unsupported')
+    },
+    async run({ press, findText }) {
+      await press('Passkeys', 'tab')
+      await findText(/Passkeys need Android 14/)
+    }
+  },
   { name: 'passkeys-detail', vault: PASSKEY_VAULT, run: openDetail },
   {
     name: 'passkeys-delete',
