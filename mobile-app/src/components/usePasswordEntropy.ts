@@ -1,3 +1,4 @@
+import { loadEntropyEstimator } from '@sixfold/vault-core/passwords/loadEntropyEstimator'
 import { useEffect, useState } from 'react'
 import { reportError } from './reportError'
 
@@ -7,8 +8,7 @@ const ESTIMATE_DELAY_MS = 120
 export async function loadAndEstimateEntropy(
   password: string
 ): Promise<number> {
-  const { estimateEntropy } =
-    await import('@sixfold/vault-core/passwords/estimateEntropy')
+  const estimateEntropy = await loadEntropyEstimator()
   return estimateEntropy(password)
 }
 

@@ -2,6 +2,10 @@ import { yieldToEventLoop } from '../importers/batches'
 import type { Login } from '../vault/items'
 import type { VaultSession } from '../vault/VaultSession'
 import {
+  loadEntropyEstimator,
+  type EntropyEstimator
+} from './loadEntropyEstimator'
+import {
   AUDIT_RESULTS,
   BREACH_RESULTS,
   createPasswordResult,
@@ -11,17 +15,11 @@ import {
 } from './passwordResults'
 import { buildSecurityReport, type SecurityReport } from './securityReport'
 
-export type EntropyEstimator = (password: string) => number
-
 /** Half a frame at 60 Hz. A slice ends after the estimate that exceeds it. */
 const SLICE_DURATION_MS = 8
 /** A checkpoint reports and saves, which visits every login. A fixed count keeps the whole run linear. */
 const MAX_CHECKPOINT_COUNT = 10
 const MIN_LOGINS_PER_CHECKPOINT = 100
-
-export async function loadEntropyEstimator(): Promise<EntropyEstimator> {
-  return (await import('./estimateEntropy')).estimateEntropy
-}
 
 /** Scores a session's logins. Each password is estimated once, and the estimate is stored until the password changes. */
 export class SecurityAudit {

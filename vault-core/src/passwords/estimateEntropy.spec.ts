@@ -1,5 +1,14 @@
-import { estimateEntropy } from './estimateEntropy'
+import {
+  loadEntropyEstimator,
+  type EntropyEstimator
+} from './loadEntropyEstimator'
 import { MIN_STRONG_PASSWORD_BITS } from './strength'
+
+let estimateEntropy: EntropyEstimator
+
+beforeAll(async () => {
+  estimateEntropy = await loadEntropyEstimator()
+})
 
 it.each([
   'password123',

@@ -1,9 +1,11 @@
 import { ZxcvbnFactory, type MatchEstimated } from '@zxcvbn-ts/core'
 import * as commonLanguage from '@zxcvbn-ts/language-common'
 import * as englishLanguage from '@zxcvbn-ts/language-en'
+import { yieldToEventLoop } from '../importers/batches'
+import type { EntropyEstimator } from './loadEntropyEstimator'
 import { createWordMatcher } from './wordMatcher'
 
-// This module holds 2 MB of dictionaries. Load it with a dynamic import.
+// This module holds 2 MB of dictionaries. Only `loadEntropyEstimator` imports it.
 
 /** zxcvbn's cost grows faster than the length. Further characters are ignored, which can only underestimate. */
 const MAX_ANALYZED_LENGTH = 64
@@ -20,33 +22,40 @@ const CHARACTER_POOLS = [
 const MIN_RANKED_LIST_LENGTH = 1000
 /** zxcvbn's figure for any word of a diceware list, which is in alphabetical order. */
 const DICEWARE_RANK = 6 ** 5 / 2
+/** The dictionaries are indexed while the user types, so the thread is released about once a frame. */
+const WORDS_PER_BATCH = 10_000
 
 const wordLists = Object.entries({
   ...commonLanguage.dictionary,
   ...englishLanguage.dictionary
 })
 
-const zxcvbn = new ZxcvbnFactory(
-  {
-    dictionary: Object.fromEntries(
-      wordLists.filter(([, words]) => words.length < MIN_RANKED_LIST_LENGTH)
-    ),
-    graphs: commonLanguage.adjacencyGraphs
-  },
-  { words: createWordMatcher(rankWords()) }
-)
+export async function createEntropyEstimator(): Promise<EntropyEstimator> {
+  const zxcvbn = new ZxcvbnFactory(
+    {
+      dictionary: Object.fromEntries(
+        wordLists.filter(([, words]) => words.length < MIN_RANKED_LIST_LENGTH)
+      ),
+      graphs: commonLanguage.adjacencyGraphs
+    },
+    { words: createWordMatcher(await rankWords()) }
+  )
+  return (password) => estimateEntropy(zxcvbn, password)
+}
 
 /** Each word's lowest rank in any list. */
-function rankWords(): Map<string, number> {
+async function rankWords(): Promise<Map<string, number>> {
   const ranksByWord = new Map<string, number>()
   for (const [name, words] of wordLists) {
     if (words.length < MIN_RANKED_LIST_LENGTH) continue
     const isDiceware = name.startsWith('diceware')
-    words.forEach((word, index) => {
+    for (let index = 0; index < words.length; index += 1) {
+      if (index % WORDS_PER_BATCH === 0) await yieldToEventLoop()
+      const word = words[index]!
       const rank = isDiceware ? DICEWARE_RANK : index + 1
       if (rank < (ranksByWord.get(word) ?? Infinity))
         ranksByWord.set(word, rank)
-    })
+    }
   }
   return ranksByWord
 }
@@ -55,7 +64,7 @@ function rankWords(): Map<string, number> {
  * Bits of entropy: log2(guesses) for each pattern that zxcvbn finds, and character-pool bits for the rest.
  * zxcvbn alone allows 10 guesses per random character, and the pool formula alone rates "Password123!" strong.
  */
-export function estimateEntropy(password: string): number {
+function estimateEntropy(zxcvbn: ZxcvbnFactory, password: string): number {
   const segments = zxcvbn.check(password.slice(0, MAX_ANALYZED_LENGTH))
     .sequence as MatchEstimated[]
   return segments.reduce(
