@@ -18,9 +18,7 @@ export function mergeRecords(
     ...local,
     versions: mergeVersions(local.versions, remote.versions),
     counter: Math.max(local.counter, remote.counter),
-    usedCodeIds: [
-      ...new Set([...local.usedCodeIds, ...remote.usedCodeIds])
-    ].sort()
+    usedCodeIds: mergeUsedCodeIds(local.usedCodeIds, remote.usedCodeIds)
   }
   return areRecordsEqual(local, merged) ? local : merged
 }
@@ -46,14 +44,20 @@ function mergeVersions(
   first: RecordVersion[],
   second: RecordVersion[]
 ): RecordVersion[] {
-  const versionsById = new Map(
-    [...first, ...second].map((version) => [version.versionId, version])
+  const addedVersions = second.filter(({ versionId }) =>
+    first.every((version) => version.versionId !== versionId)
   )
-  const versions = [...versionsById.values()]
+  const versions = first
+    .concat(addedVersions)
     .sort(compareVersions)
     .slice(0, MAX_VERSION_COUNT)
   const tombstoneIndex = versions.findIndex((version) => version.deleted)
   return tombstoneIndex < 0 ? versions : versions.slice(0, tombstoneIndex + 1)
+}
+
+function mergeUsedCodeIds(first: string[], second: string[]): string[] {
+  if (second.length === 0) return first
+  return [...new Set([...first, ...second])].sort()
 }
 
 function compareVersions(first: RecordVersion, second: RecordVersion): number {
