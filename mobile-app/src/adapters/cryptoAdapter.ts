@@ -1,6 +1,8 @@
 import type { CryptoProvider } from '@sixfold/vault-core/crypto/cryptoProvider'
 
 const GCM_TAG_LENGTH = 16
+/** What RFC 5869 uses when there is no salt. */
+const DEFAULT_HKDF_SALT = new Uint8Array(32)
 const DIGEST_NAMES = { SHA1: 'sha1', SHA256: 'sha256', SHA512: 'sha512' }
 
 interface Digest {
@@ -154,7 +156,7 @@ export function createCryptoAdapter(library: CryptoLibrary): CryptoProvider {
         library.hkdfSync(
           DIGEST_NAMES.SHA256,
           secret,
-          new Uint8Array(),
+          DEFAULT_HKDF_SALT,
           info,
           keyLength
         )
